@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { errorMessage } from './errorMessage';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  /** Android's back button, or Escape. A tap outside does nothing, so that typed text is not lost to a slip. */
+  onClose: () => void;
+  children?: ReactNode;
+  /** Buttons, the main one last. */
+  actions: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export function Dialog({ title, onClose, children, actions }: DialogProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View className="flex-1 items-center justify-center p-4">
+            <View className="w-full max-w-md shrink rounded-card bg-card">
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 p-4"
+              >
+                <Text role="heading" aria-level={2} variant="heading">
+                  {title}
+                </Text>
+                {children}
+              </ScrollView>
+              <View className="flex-row flex-wrap justify-end gap-2 px-4 pb-4">{actions}</View>
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}
+
+interface ConfirmProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  /** The dialog closes once this has succeeded, and shows why if it fails. */
+  onConfirm: () => unknown;
+  onClose: () => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+  onConfirm,
+  onClose,
+}: ConfirmProps) {
+  const [failure, setFailure] = useState<string>();
+
+  async function confirm() {
+    try {
+      await onConfirm();
+      onClose();
+    } catch (error) {
+      setFailure(errorMessage(error));
+    }
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <>
+          <Button variant="secondary" label={cancelLabel} onPress={onClose} />
+          <Button variant={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={confirm} />
+        </>
+      }
+    >
+      <Text color="muted">{message}</Text>
+      {failure !== undefined && <Banner tone="danger" message={failure} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { ConfirmDialog } from './Dialog';
+import { useUnloadWarning } from './useUnloadWarning';
+
+export function DiscardDialog(props: { onConfirm: () => void; onClose: () => void }) {
+  return (
+    <ConfirmDialog
+      danger
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      {...props}
+    />
+  );
+}
+
+/** Asks before the screen is left while `when` holds. */
+export function LeaveGuard({ when }: { when: boolean }) {
+  const navigation = useNavigation();
+  const [heldBack, setHeldBack] = useState<NavigationAction>();
+  usePreventRemove(when, ({ data }) => setHeldBack(data.action));
+  useUnloadWarning(when);
+
+  if (!heldBack) return null;
+  return (
+    <DiscardDialog onConfirm={() => navigation.dispatch(heldBack)} onClose={() => setHeldBack(undefined)} />
+  );
+}

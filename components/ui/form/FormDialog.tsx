@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { DiscardDialog } from '../LeaveGuard';
+import { FormFailure } from './FormFailure';
+import { submitterOf, type Submission } from './useSchemaForm';
+
+interface Props<Input extends FieldValues, Output> extends Submission<Input, Output> {
+  title: string;
+  danger?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form in a dialog, which closes once `onSubmit` has succeeded. */
+export function FormDialog<Input extends FieldValues, Output>(props: Props<Input, Output>) {
+  const { form, title, submitLabel, danger, onSubmit, onClose, children } = props;
+  const { errors, isDirty } = useFormState({ control: form.control });
+  const [isAsking, setAsking] = useState(false);
+  const cancel = () => (isDirty ? setAsking(true) : onClose());
+  const submit = submitterOf(form, async (values) => {
+    await onSubmit(values);
+    onClose();
+  });
+
+  return (
+    <Dialog
+      title={title}
+      onClose={cancel}
+      actions={
+        <>
+          <Button variant="secondary" label="Cancel" onPress={cancel} />
+          <Button variant={danger ? 'danger' : 'primary'} label={submitLabel} onPress={submit} />
+        </>
+      }
+    >
+      {children}
+      {errors.root && <FormFailure errors={errors} />}
+      {isAsking && <DiscardDialog onConfirm={onClose} onClose={() => setAsking(false)} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone has no tab to close; the browser's twin asks before one is. */
+export function useUnloadWarning(_isActive: boolean): void {}
