@@ -1,0 +1,4 @@
+import { gps } from './gps';
+import { createTracker } from './tracking';
+
+export const locator = createTracker(gps);

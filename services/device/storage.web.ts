@@ -1,0 +1,1 @@
+export const requestDurableStorage = (): Promise<boolean> => navigator.storage.persist();
