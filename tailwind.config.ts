@@ -1,7 +1,13 @@
 import type { Config } from 'tailwindcss';
+import defaultTheme from 'tailwindcss/defaultTheme';
 import { palette } from './constants/palette';
 
 const family = (name: string) => [name, 'system-ui', 'sans-serif'];
+
+// Tailwind's scale in pixels, so that a browser's text size setting grows the text alone, as a phone's does.
+const pixelSpacing = Object.fromEntries(
+  Object.keys(defaultTheme.spacing).map((step) => [step, `${Number(step) * 4}px`]),
+);
 
 export default {
   content: ['./app/**/*.{ts,tsx}', './components/**/*.{ts,tsx}'],
@@ -17,10 +23,7 @@ export default {
       strong: family('Inter_600SemiBold'),
       heavy: family('Inter_800ExtraBold'),
     },
-    extend: {
-      borderRadius: { card: '12px', control: '10px' },
-      // In pixels, so that larger text takes the room and the targets do not.
-      spacing: { target: '48px' },
-    },
+    spacing: { ...pixelSpacing, px: '1px', target: '48px' },
+    extend: { borderRadius: { card: '12px', control: '10px' } },
   },
 } satisfies Config;

@@ -34,7 +34,7 @@ export function Banner({ message, tone = 'info', icon = icons[tone], action, flu
       aria-live="polite"
       className={`flex-row flex-wrap items-center justify-end ${flush ? 'px-4' : 'rounded-control px-3'} ${softFills[tone]}`}
     >
-      <View className="shrink grow basis-48 flex-row items-center gap-2 py-2.5">
+      <View className="shrink grow basis-[12rem] flex-row items-center gap-2 py-2.5">
         <Icon name={icon} color={tone} />
         <Text variant="small" color={tone} className="flex-1">
           {message}

@@ -1,4 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -16,11 +19,20 @@ const calendarDateOf = (date: Date) => formatISO(date, { representation: 'date' 
 
 export function DateField({ value, onChange, ...field }: DateFieldProps) {
   const [isOpen, setOpen] = useState(false);
+  const calendar = {
+    mode: 'date',
+    value: value ? parseISO(value) : new Date(),
+    onChange: (event: DateTimePickerEvent, date?: Date) => {
+      if (event.type === 'set' && date) onChange(calendarDateOf(date));
+    },
+  } as const;
 
-  function toggle() {
+  function open() {
     Keyboard.dismiss();
-    // The calendar opens with today marked, and iOS reports no tap on the marked day.
-    if (!value) onChange(calendarDateOf(new Date()));
+    // As a component, Android's dialog would reset itself at every redraw of the form.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(calendar);
+    // The calendar unfolds with today marked, and iOS reports no tap on the marked day.
+    if (!value) onChange(calendarDateOf(calendar.value));
     setOpen(!isOpen);
   }
 
@@ -31,21 +43,9 @@ export function DateField({ value, onChange, ...field }: DateFieldProps) {
         shown={value ? describeDate(value) : 'Choose a date'}
         icon="calendar-outline"
         isOpen={isOpen}
-        onPress={toggle}
+        onPress={open}
       />
-      {isOpen && (
-        <DateTimePicker
-          testID="calendar"
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          value={value ? parseISO(value) : new Date()}
-          onChange={(event, date) => {
-            // Android's dialog has closed itself; the inline calendar also reports a change of month.
-            if (Platform.OS === 'android') setOpen(false);
-            if (event.type === 'set' && date) onChange(calendarDateOf(date));
-          }}
-        />
-      )}
+      {isOpen && <DateTimePicker display="inline" {...calendar} />}
     </Field>
   );
 }

@@ -12,7 +12,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps) {
         disabled={field.disabled}
         value={value}
         onChange={(event) => onChange(event.target.value)}
-        className={`w-full px-3 py-2 font-regular text-base text-ink ${controlBox(field)}`}
+        className={`w-full px-3 py-2 font-regular text-base text-ink outline-primary ${controlBox(field)}`}
       />
     </Field>
   );

@@ -16,7 +16,7 @@ export function Fab({ label, onPress, icon = 'add' }: Props) {
       aria-label={label}
       onPress={onPress}
       style={raised}
-      className="absolute bottom-5 right-5 size-[56px] items-center justify-center rounded-full bg-primary active:bg-primary-dark"
+      className="absolute bottom-5 right-5 size-14 items-center justify-center rounded-full bg-primary active:bg-primary-dark"
     >
       <Icon name={icon} size={28} color="inverse" />
     </Pressable>

@@ -23,7 +23,7 @@ export function IconRow({ icon, title, detail, tone = 'info', right, onPress }: 
   const { running, press } = useSinglePress(() => onPress?.());
   const content = (
     <>
-      <View className={`size-[36px] items-center justify-center rounded-lg ${softFills[tone]}`}>
+      <View className={`size-9 items-center justify-center rounded-lg ${softFills[tone]}`}>
         <Icon name={icon} color={tone === 'info' ? 'primary' : tone} />
       </View>
       <View className="flex-1">

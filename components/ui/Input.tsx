@@ -12,7 +12,7 @@ export function Input({ className = '', ...props }: InputProps) {
     <TextInput
       placeholderTextColor={palette.hint}
       // A size without a line height, which would push the text off centre on iOS.
-      className={`min-w-0 flex-1 rounded-control py-3 font-regular text-[1rem] text-ink ${className}`}
+      className={`min-w-0 flex-1 rounded-control py-3 font-regular text-[1rem] text-ink web:outline-primary ${className}`}
       {...props}
     />
   );

@@ -20,7 +20,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   return (
     <View className={centred}>
-      <View className="mb-2 size-[80px] items-center justify-center rounded-full bg-neutral-soft">
+      <View className="mb-2 size-20 items-center justify-center rounded-full bg-neutral-soft">
         <Icon name={icon} size={40} />
       </View>
       <Text variant="heading" className="text-center">

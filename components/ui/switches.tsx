@@ -45,7 +45,7 @@ export function Toggle(props: SwitchProps) {
   return (
     <CheckableRow role="switch" {...props}>
       <View
-        className={`w-[48px] rounded-full p-[3px] ${props.value ? 'items-end bg-primary' : 'items-start bg-edge'}`}
+        className={`w-12 rounded-full p-[3px] ${props.value ? 'items-end bg-primary' : 'items-start bg-edge'}`}
       >
         <View className="size-[22px] rounded-full bg-card" />
       </View>

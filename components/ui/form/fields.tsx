@@ -17,7 +17,8 @@ function useBinding<Values extends FieldValues, Output>(
   name: FieldPath<Values>,
 ) {
   const { field, fieldState } = useController({ control, name });
-  return { ...field, error: fieldState.error?.message };
+  // Which kind of value a path holds is the caller's word.
+  return { ...field, value: field.value as never, error: fieldState.error?.message };
 }
 
 export function FormText<Values extends FieldValues, Output>({
@@ -62,7 +63,15 @@ export function FormSelect<Values extends FieldValues, Output>({
   ...props
 }: Bound<SelectProps<string>, Values, Output>) {
   const { value, onChange, error } = useBinding(control, name);
-  return <Select<string> value={value} onChange={onChange} error={error} {...props} />;
+  // A schema's own words for a missing id or enum value are meant for programs.
+  return (
+    <Select<string>
+      value={value}
+      onChange={onChange}
+      error={error && (value ? error : 'Choose one.')}
+      {...props}
+    />
+  );
 }
 
 export function FormDate<Values extends FieldValues, Output>({
