@@ -74,7 +74,10 @@ module.exports = defineConfig([
     files: within('domain', 'constants', 'services/{api,db,sync,work}'),
     rules: forbidImports(nodeModules, interfaceModules, deviceModules),
   },
-  { files: within('server'), rules: forbidImports(interfaceModules) },
+  {
+    files: within('server'),
+    rules: { ...forbidImports(interfaceModules), 'react-hooks/rules-of-hooks': 'off' },
+  },
   { files: [...within(...outsideTheApp), '*.{js,ts,mts}'], languageOptions: { globals: globals.node } },
   {
     files: within('tests/phone'),
