@@ -32,7 +32,7 @@ export function OptionPicker<Value extends string>(props: Props<Value>) {
       itemStyle={props.itemStyle}
     >
       {[...(chosen ? [] : [{ value: '', label: placeholder }]), ...options].map((option) => (
-        <Picker.Item key={option.value} {...option} />
+        <Picker.Item key={option.value} value={option.value} label={option.label} />
       ))}
     </Picker>
   );

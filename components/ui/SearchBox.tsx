@@ -37,3 +37,9 @@ export function SearchBox({ label, ...props }: Props) {
     </View>
   );
 }
+
+/** Whether any of the texts holds what was typed, in any letter case. A blank search matches everything. */
+export function matchesSearch(search: string, ...texts: string[]): boolean {
+  const wanted = search.trim().toLowerCase();
+  return texts.some((text) => text.toLowerCase().includes(wanted));
+}

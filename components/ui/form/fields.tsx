@@ -12,11 +12,17 @@ type Bound<Props, Values extends FieldValues, Output> = Omit<Props, 'value' | 'o
   name: FieldPath<Values>;
 };
 
+interface Followed {
+  /** Runs after the user has changed the value, to adjust the fields that depend on it. */
+  onChanged?: () => void;
+}
+
 function useBinding<Values extends FieldValues, Output>(
   control: Control<Values, unknown, Output>,
   name: FieldPath<Values>,
+  onChanged?: () => void,
 ) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { onChange: onChanged } });
   // Which kind of value a path holds is the caller's word.
   return { ...field, value: field.value as never, error: fieldState.error?.message };
 }
@@ -60,9 +66,10 @@ export function FormNumber<Values extends FieldValues, Output>({
 export function FormSelect<Values extends FieldValues, Output>({
   control,
   name,
+  onChanged,
   ...props
-}: Bound<SelectProps<string>, Values, Output>) {
-  const { value, onChange, error } = useBinding(control, name);
+}: Bound<SelectProps<string> & Followed, Values, Output>) {
+  const { value, onChange, error } = useBinding(control, name, onChanged);
   // A schema's own words for a missing id or enum value are meant for programs.
   return (
     <Select<string>
@@ -77,9 +84,10 @@ export function FormSelect<Values extends FieldValues, Output>({
 export function FormDate<Values extends FieldValues, Output>({
   control,
   name,
+  onChanged,
   ...props
-}: Bound<FieldProps, Values, Output>) {
-  const { value, onChange, error } = useBinding(control, name);
+}: Bound<FieldProps & Followed, Values, Output>) {
+  const { value, onChange, error } = useBinding(control, name, onChanged);
   return <DateField value={value ?? ''} onChange={onChange} error={error} {...props} />;
 }
 
