@@ -1,0 +1,43 @@
+import { resolve } from 'node:path';
+import { type DatabaseLocation, openDatabase } from './db/open';
+import type { Db } from './db/tables';
+import { type Notifier, pullNotifier } from './notices/notifier';
+import { TemplateCache } from './templates/cache';
+
+interface Settings {
+  now: () => number;
+  accessTokenLifetimeMs: number;
+  /** scrypt's N, a power of two. */
+  passwordCost: number;
+  notifier: Notifier;
+}
+
+/** What every service is handed. */
+export interface ServerContext extends Settings {
+  db: Db;
+  mediaFolder: string;
+  templates: TemplateCache;
+}
+
+export interface ContextOptions extends Partial<Settings> {
+  database: DatabaseLocation;
+  mediaFolder: string;
+}
+
+/** Opens and migrates the database. Close it with `context.db.destroy()`. */
+export async function openContext({
+  database,
+  mediaFolder,
+  ...settings
+}: ContextOptions): Promise<ServerContext> {
+  return {
+    now: Date.now,
+    accessTokenLifetimeMs: 60 * 60_000,
+    passwordCost: 2 ** 14,
+    notifier: pullNotifier,
+    ...settings,
+    db: await openDatabase(database),
+    mediaFolder: resolve(mediaFolder),
+    templates: new TemplateCache(),
+  };
+}
