@@ -1,0 +1,4 @@
+import { serveJob } from '../workers/serveJob';
+import { readChecklist } from './readChecklist';
+
+void serveJob(readChecklist);
