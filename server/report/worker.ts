@@ -1,0 +1,4 @@
+import { serveJob } from '../workers/serveJob';
+import { writeReport } from './writeReport';
+
+void serveJob(writeReport);
