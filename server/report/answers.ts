@@ -43,12 +43,12 @@ function printAnswer(flow: Flow, report: Report, question: Question, answer: Ans
       { width: NUMBER_WIDTH, content: [note(report.numberOf(question.id))] },
       { content: [question.text, ...(answer ? detailsOf(report, question, answer) : [])] },
       {
-        width: 84,
+        width: 96,
         content: [
           !isProse && right(describeValue(question, answer?.value), valueStyle),
-          right(`${riskLabels[question.riskGrade]}${weight}`, {
+          right(`${riskLabels[question.riskGrade]} risk${weight}`, {
             size: 8,
-            color: riskColours[question.riskGrade].DEFAULT,
+            color: failed ? riskColours[question.riskGrade].DEFAULT : palette.muted,
           }),
         ],
       },
@@ -72,6 +72,8 @@ export async function printAnswers(flow: Flow, report: Report): Promise<void> {
       ruled: false,
     });
     for (const question of questions) {
+      // A question stays on the page of its first photo.
+      if (evidence.has(question.id)) flow.reserve(220);
       printAnswer(flow, report, question, answers[question.id]);
       await printEvidence(flow, report, evidence.get(question.id) ?? []);
     }

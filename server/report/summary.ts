@@ -51,8 +51,10 @@ function printResult(flow: Flow, { audit, questions }: Report): void {
 }
 
 function printFacts(flow: Flow, { audit, unit, organisation, questions, nameOf }: Report): void {
-  const describeMember = ({ userId, isLead, response }: Assignment) =>
-    `${nameOf(userId)}${isLead ? ' (lead)' : ''}${response === 'accepted' ? '' : ` (${response})`}`;
+  const describeMember = ({ userId, isLead, response }: Assignment) => {
+    const remarks = [isLead && 'lead', response !== 'accepted' && response].filter(Boolean);
+    return remarks.length > 0 ? `${nameOf(userId)} (${remarks.join(', ')})` : nameOf(userId);
+  };
   const bands = [...audit.gradeBands].sort((a, b) => b.min - a.min);
   const answered = countAnswered(questions, indexAnswers(audit.answers));
   const facts = {

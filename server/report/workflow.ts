@@ -9,11 +9,14 @@ import type { Report } from './reportData';
 
 export function printWorkflow(flow: Flow, { audit, template, nameOf, timeOf }: Report): void {
   const print = (what: Content[], who: string, when: string) =>
-    flow.row([
-      { content: what },
-      { width: 110, content: [who] },
-      { width: 100, content: [right(when, { color: palette.muted })] },
-    ]);
+    flow.row(
+      [
+        { content: what },
+        { width: 110, content: [who] },
+        { width: 100, content: [right(when, { color: palette.muted })] },
+      ],
+      { padding: 3.5 },
+    );
   const titles = new Map(template.sections.map(({ id, title }) => [id, title]));
   const submissions = [...audit.sectionSubmissions].sort((a, b) =>
     a.submittedAt.localeCompare(b.submittedAt),
@@ -31,7 +34,7 @@ export function printWorkflow(flow: Flow, { audit, template, nameOf, timeOf }: R
         strong(`Step: ${name}`),
         step?.note && `Note: ${step.note}`,
         step?.overrideReason && [
-          `Approved despite missing files or late work: ${step.overrideReason}`,
+          `Override reason: ${step.overrideReason}`,
           { color: palette.danger.DEFAULT },
         ],
       ],

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { Worker } from 'node:worker_threads';
 import { Problem, type ProblemCode, type ProblemExtras } from '@/domain/problems';
 import { isBundled } from './isBundled';
@@ -22,9 +23,8 @@ function spawn(area: Area, workerData: unknown): Worker {
   const options = { workerData, resourceLimits: { maxOldGenerationSizeMb: HEAP_MB } };
   if (isBundled) return new Worker(new URL(`./${area}-worker.mjs`, import.meta.url), options);
   // A worker does not inherit the loader that runs TypeScript from source.
-  const source = JSON.stringify(new URL(`../${area}/worker.ts`, import.meta.url).href);
-  const script = `import('tsx/esm/api').then((tsx) => { tsx.register(); return import(${source}); })`;
-  return new Worker(script, { ...options, eval: true });
+  const source = fileURLToPath(new URL(`../${area}/worker.ts`, import.meta.url));
+  return new Worker(source, { ...options, execArgv: ['--require', 'tsx/cjs'] });
 }
 
 function resultOf<Result>(area: Area, worker: Worker): Promise<Result> {
