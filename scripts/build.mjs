@@ -23,7 +23,10 @@ const filesIn = (source) =>
 
 function fingerprint(sources) {
   const hash = createHash('sha256');
-  for (const file of sources.flatMap((source) => filesIn(path.join(root, source)))) {
+  for (const file of sources
+    .map((source) => path.join(root, source))
+    .filter(existsSync)
+    .flatMap(filesIn)) {
     hash.update(`${path.relative(root, file)}\0`).update(readFileSync(file));
   }
   return hash.digest('hex');

@@ -15,7 +15,7 @@ interface DialogProps {
   actions: ReactNode;
 }
 
-/** Open for as long as it is mounted. */
+/** Open for as long as it is mounted. Never put one inside another: iOS cannot close both at once. */
 export function Dialog({ title, onClose, children, actions }: DialogProps) {
   const insets = useSafeAreaInsets();
   return (
@@ -40,7 +40,9 @@ export function Dialog({ title, onClose, children, actions }: DialogProps) {
                 </Text>
                 {children}
               </ScrollView>
-              <View className="flex-row flex-wrap justify-end gap-2 px-4 pb-4">{actions}</View>
+              <View className="flex-row flex-wrap justify-end gap-2 border-t border-line px-4 py-3">
+                {actions}
+              </View>
             </View>
           </View>
         </KeyboardAvoidingView>

@@ -3,19 +3,6 @@ import { useState } from 'react';
 import { ConfirmDialog } from './Dialog';
 import { useUnloadWarning } from './useUnloadWarning';
 
-export function DiscardDialog(props: { onConfirm: () => void; onClose: () => void }) {
-  return (
-    <ConfirmDialog
-      danger
-      title="Discard your changes?"
-      message="What you entered here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      {...props}
-    />
-  );
-}
-
 /** Asks before the screen is left while `when` holds. */
 export function LeaveGuard({ when }: { when: boolean }) {
   const navigation = useNavigation();
@@ -25,6 +12,14 @@ export function LeaveGuard({ when }: { when: boolean }) {
 
   if (!heldBack) return null;
   return (
-    <DiscardDialog onConfirm={() => navigation.dispatch(heldBack)} onClose={() => setHeldBack(undefined)} />
+    <ConfirmDialog
+      danger
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => navigation.dispatch(heldBack)}
+      onClose={() => setHeldBack(undefined)}
+    />
   );
 }

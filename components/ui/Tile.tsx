@@ -19,8 +19,8 @@ interface Props {
 
 export function Tile({ icon, label, value, onPress }: Props) {
   return (
-    <View className="w-1/2 p-1.5 md:w-1/3">
-      <Card onPress={onPress} className="grow items-center justify-center">
+    <View className="w-1/2 p-1.5 md:w-1/4">
+      <Card onPress={onPress} className="grow items-center">
         <Icon name={icon} size={32} color="primary" />
         {value !== undefined && <Text variant="title">{value}</Text>}
         <Text variant="label" color="muted" className="max-w-full text-center">

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
-import { DiscardDialog } from '../LeaveGuard';
+import { Text } from '../Text';
 import { FormFailure } from './FormFailure';
 import { submitterOf, type Submission } from './useSchemaForm';
 
@@ -29,15 +29,24 @@ export function FormDialog<Input extends FieldValues, Output>(props: Props<Input
       title={title}
       onClose={cancel}
       actions={
-        <>
-          <Button variant="secondary" label="Cancel" onPress={cancel} />
-          <Button variant={danger ? 'danger' : 'primary'} label={submitLabel} onPress={submit} />
-        </>
+        isAsking ? (
+          <>
+            <Text role="alert" aria-live="polite" variant="strong" className="w-full">
+              Discard your changes?
+            </Text>
+            <Button variant="secondary" label="Keep editing" onPress={() => setAsking(false)} />
+            <Button variant="danger" label="Discard" onPress={onClose} />
+          </>
+        ) : (
+          <>
+            <Button variant="secondary" label="Cancel" onPress={cancel} />
+            <Button variant={danger ? 'danger' : 'primary'} label={submitLabel} onPress={submit} />
+          </>
+        )
       }
     >
       {children}
       {errors.root && <FormFailure errors={errors} />}
-      {isAsking && <DiscardDialog onConfirm={onClose} onClose={() => setAsking(false)} />}
     </Dialog>
   );
 }
