@@ -42,6 +42,8 @@ export type ProblemCode = keyof typeof catalogue;
 
 export interface ProblemExtras {
   questionIds?: string[];
+  /** The headings of an imported file, from which the caller can name its columns. */
+  headings?: string[];
   rows?: { row: number; detail: string }[];
 }
 

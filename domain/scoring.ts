@@ -1,4 +1,4 @@
-import { isCriticalFailure } from './answers';
+import { isCriticalFailure, isValidValue } from './answers';
 import type { Answer } from './schemas/answer';
 import type { Audit } from './schemas/audit';
 import type { RiskGrade } from './schemas/common';
@@ -23,7 +23,7 @@ export interface Score {
 
 /** A question's score in quarters, so that every score is a whole number; null when it is not scored. */
 function quartersOf(question: Question, value: string | null | undefined): number | null {
-  if (value == null || value === 'na') return null;
+  if (value == null || value === 'na' || !isValidValue(question.type, value)) return null;
   if (question.type === 'yesno') return value === 'yes' ? 4 : 0;
   return question.type === 'rating' ? Number(value) - 1 : null;
 }

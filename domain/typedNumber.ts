@@ -15,13 +15,18 @@ function decimalMarkOf(digits: string, localeMark: string): string {
   const last = /[.,](?=\d*$)/.exec(digits)?.[0] ?? '.';
   const other = last === '.' ? ',' : '.';
   const isRepeated = digits.indexOf(last) !== digits.lastIndexOf(last);
+  const localeGroupMark = localeMark === ',' ? '.' : ',';
   // 1,234 is the one ambiguous form, and the phone's locale settles it.
-  return isRepeated || (last !== localeMark && groupedBy(last).test(digits)) ? other : last;
+  return isRepeated || (last === localeGroupMark && groupedBy(last).test(digits)) ? other : last;
 }
 
 /** What a person typed, as a number with a point: null when blank, undefined when it is no number. */
 export function readTypedNumber(typed: string, localeDecimalMark: string): string | null | undefined {
-  const plain = typed.replace(/[\s'’٬\u200e\u200f\u061c]/g, '').replace(/[^\d.,-]/g, toAsciiDigit);
+  const plain = typed
+    .replace(/[\u200e\u200f\u061c]/g, '')
+    .trim()
+    .replace(/[^\d.,-]/g, toAsciiDigit)
+    .replace(/(\d)[\s'’٬](?=\d{3}(?!\d))/g, '$1');
   if (plain === '') return null;
 
   const digits = plain.replace(/^[-−+]/, '');

@@ -9,7 +9,7 @@ export type SqlValue = string | number | null;
 /** The part of expo-sqlite's async API that the app uses. */
 export interface SqlConnection {
   execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, params: SqlValue[]): Promise<{ lastInsertRowId: number; changes: number }>;
+  runAsync(sql: string, params: SqlValue[]): Promise<{ changes: number }>;
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
   closeAsync(): Promise<void>;
 }
@@ -58,7 +58,7 @@ export interface Piece {
 
 /** One user's evidence files. */
 export interface MediaFolder {
-  /** Moves a capture in under `fileName` and hashes it. Rejects one that is missing or empty. */
+  /** Copies a capture in under `fileName` and hashes it. Rejects one that is missing or empty. */
   keep(capture: Capture, fileName: string): Promise<KeptFile>;
   /** Null when the file is not there. */
   sizeOf(localPath: string): Promise<number | null>;

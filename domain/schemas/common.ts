@@ -36,6 +36,7 @@ export const problemReply = z.object({
   code: z.string(),
   detail: z.string(),
   questionIds: z.array(z.string()).optional(),
+  headings: z.array(z.string()).optional(),
   rows: z.array(z.object({ row: z.number(), detail: z.string() })).optional(),
 });
 export type ProblemReply = z.infer<typeof problemReply>;
