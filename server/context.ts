@@ -33,7 +33,8 @@ export async function openContext({
   return {
     now: Date.now,
     accessTokenLifetimeMs: 60 * 60_000,
-    passwordCost: 2 ** 14,
+    // 32 MB a hash. The allocator gives blocks of this size back to the system, and keeps smaller ones.
+    passwordCost: 2 ** 15,
     notifier: pullNotifier,
     ...settings,
     db: await openDatabase(database),

@@ -24,6 +24,10 @@ export interface ServerOptions {
 // Only a link on which nothing moves is cut. A slow upload may take as long as it needs.
 const STALLED_CONNECTION_MS = 120_000;
 
+const notFound = (detail: string) => () => {
+  throw new Problem('not_found', detail);
+};
+
 /** The HTTP server, ready to listen. Closing it leaves the context's database open. */
 export async function createServer(
   server: ServerContext,
@@ -56,17 +60,16 @@ export async function createServer(
       await extend?.(api, server);
       guardRoutes(api, server);
       for (const routes of areas) await api.register(async (scope: Api) => routes(scope, server));
-      // A route of its own, or the web app's wildcard would take these requests.
-      api.all('/*', { config: { allow: 'public' }, schema: { hide: true } }, () => {
-        throw new Problem('not_found', 'The API has no such route.');
-      });
+      // Without both of these, the web app would answer for a missing route or file.
+      const config = { allow: 'public' } as const;
+      api.all('/*', { config, schema: { hide: true } }, notFound('The API has no such route.'));
+      api.setNotFoundHandler(notFound('The server does not have what was asked for.'));
     },
     { prefix: API_PREFIX },
   );
 
   if (webRoot) await app.register((web) => serveWebApp(web, webRoot));
-  else
-    app.setNotFoundHandler(() => Promise.reject(new Problem('not_found', 'The web app has not been built.')));
+  else app.setNotFoundHandler(notFound('The web app has not been built.'));
   await app.ready();
   return app;
 }

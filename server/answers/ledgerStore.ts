@@ -71,7 +71,8 @@ export async function saveLedgers(
       const line = packAnswer(answer, checklist.positionOf.get(questionId) as number);
       return { auditId, questionId, userId, deviceId, seq, line, revision };
     };
-    if (ledger.isTouched && ledger.standing) answers.push({ ...rowOf(ledger.standing), sectionId });
+    if (ledger.isTouched && ledger.standing)
+      answers.push(Object.assign(rowOf(ledger.standing), { sectionId }));
     for (const edit of ledger.newConflicts) history.push({ ...rowOf(edit), why: 'conflict' });
     for (const { lost, ...receipt } of ledger.newReceipts.values()) {
       receipts.push({ ...receipt, auditId, questionId, lost: Number(lost) });

@@ -1,31 +1,11 @@
-import Sqlite from 'better-sqlite3';
-import { CamelCasePlugin, type Dialect, Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
+import { CamelCasePlugin, type Dialect, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { migrate } from './migrate';
+import { sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
 
 /** A SQLite file (or `:memory:`), or a PostgreSQL connection string. */
 export type DatabaseLocation = { file: string } | { url: string };
-
-/** SQLite does roll back schema changes, and saying so makes Kysely migrate in a transaction. */
-class TransactionalSqliteAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
-function sqliteDialect(file: string): Dialect {
-  const database = new Sqlite(file, { timeout: 10_000 });
-  database.pragma('journal_mode = WAL');
-  // In WAL mode the default is NORMAL, which can lose acknowledged writes in a power cut.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  // Without this, INSERT OR REPLACE would delete a sealed row without firing its guard.
-  database.pragma('recursive_triggers = ON');
-  return Object.assign(new SqliteDialect({ database }), {
-    createAdapter: () => new TransactionalSqliteAdapter(),
-  });
-}
 
 function postgresDialect(connectionString: string): Dialect {
   const types = new pg.TypeOverrides();

@@ -14,29 +14,34 @@ import { versionKey } from '../templates/cache';
 import { unitsById } from '../units/store';
 import { peopleById, toUser, usersOf } from '../users/store';
 import { type Cursor, issueCursor, knownCursor } from './cursor';
-import { idsIn, nextChanges } from './streams';
+import { idsIn, isIn, nextChanges } from './streams';
 import { type PulledAudit, workModeOf, workOf } from './work';
 
 const ANSWERS_PER_RECORD = 100;
 
-/** The next records, up to the limit or until their answers fill the page. */
+/**
+ * The next records, up to the limit or until their answers fill the page. Notices are small and every
+ * audit comes with one, so they have a limit of their own.
+ */
 async function nextPage(db: Db, caller: Caller, cursor: Cursor, limit: number) {
   const candidates = await nextChanges(db, caller, cursor, limit + 1);
   const stored = new Map(
     (await loadAudits(db, idsIn(candidates, 'audits'))).map((one) => [one.audit.id, one]),
   );
   const audits: PulledAudit[] = [];
-  let [count, answers] = [0, 0];
+  const taken = { records: 0, notices: 0, answers: 0 };
   for (const change of candidates) {
-    if (count === limit || answers >= limit * ANSWERS_PER_RECORD) break;
-    count += 1;
-    const one = stored.get(idsIn([change], 'audits')[0] ?? '');
+    const kind = isIn(change, 'notices') ? 'notices' : 'records';
+    if (taken[kind] === limit || taken.answers >= limit * ANSWERS_PER_RECORD) break;
+    taken[kind] += 1;
+    const one = isIn(change, 'audits') && stored.get(change.id);
     if (!one) continue;
     const mode = workModeOf(one, caller, cursor);
     audits.push({ ...one, mode });
-    if (mode) answers += one.row.answerCount;
+    if (mode) taken.answers += one.row.answerCount;
   }
-  return { changes: candidates.slice(0, count), audits, more: count < candidates.length };
+  const changes = candidates.slice(0, taken.records + taken.notices);
+  return { changes, audits, more: changes.length < candidates.length };
 }
 
 async function templatesFor(

@@ -68,7 +68,7 @@ function isAfter({ base, after }: Cursor, stream: number) {
   return sql<boolean>`(revision, id) > (${after.revision}, ${after.id})`;
 }
 
-/** The next `count` changed records that the caller may see, in commit order. */
+/** The next `count` changed records of each kind that the caller may see, merged in commit order. */
 export async function nextChanges(
   db: Db,
   caller: Caller,
@@ -90,8 +90,10 @@ export async function nextChanges(
     changes.push(...rows.map((row) => ({ ...row, stream })));
   }
   // The sort is stable, so within a revision the streams and their ids keep their order.
-  return changes.sort((a, b) => a.revision - b.revision).slice(0, count);
+  return changes.sort((a, b) => a.revision - b.revision);
 }
 
+export const isIn = ({ stream }: Position, name: StreamName): boolean => streamNames[stream] === name;
+
 export const idsIn = (changes: readonly Position[], name: StreamName): string[] =>
-  changes.filter(({ stream }) => streamNames[stream] === name).map(({ id }) => id);
+  changes.filter((change) => isIn(change, name)).map(({ id }) => id);

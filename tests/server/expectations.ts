@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { expect } from 'vitest';
 import type { Reply } from '../support/serverClient';
 
@@ -13,3 +14,7 @@ export async function expectProblem(pending: Reply | Promise<Reply>, status: num
 export const minutesAgo = (minutes: number): string => new Date(Date.now() - minutes * 60_000).toISOString();
 
 export const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);
+
+/** Whether a test that needs these programs should run. In CI it always does, and fails without them. */
+export const hasTools = (...names: string[]): boolean =>
+  Boolean(process.env.CI) || names.every((name) => !spawnSync(name, ['--version']).error);

@@ -115,7 +115,7 @@ onEachEngine('the pull', (contract) => {
     const audits = [];
     for (let made = 0; made < 250; made += 1) audits.push(await world.scheduled({ template }));
     const pulled = await world.auditorA.pull(cursor, 33);
-    expect(pulled.pages).toHaveLength(16);
+    expect(pulled.pages).toHaveLength(8);
     expect(idsOf(pulled.audits)).toEqual(idsOf(audits));
     expect(pulled.notices).toHaveLength(250);
   });
@@ -129,7 +129,7 @@ onEachEngine('the pull', (contract) => {
     await world.lead.post(`/audits/${audit.id}/reassign`, { fromUserId: a.id, toUserId: b.id });
     const pulled = await b.pull(cursor, 2);
     expect(idsOf(pulled.issues).sort()).toEqual(idsOf(issues).sort());
-    expect(pulled.pages).toHaveLength(6);
+    expect(pulled.pages).toHaveLength(5);
   });
 
   test('a page ends early once it is full of answers', async () => {

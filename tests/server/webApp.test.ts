@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { tempFolder } from '../support/server';
 import { type InProcessServer, startInProcess } from '../support/serverInProcess';
+import { createWorld } from '../support/world';
+import { expectProblem } from './expectations';
 
 const BUNDLE = `entry-${'a1'.repeat(16)}.js`;
 const webRoot = tempFolder();
@@ -45,6 +47,14 @@ test('only files named for their content are cached for good, and they are gzipp
 test.each(['/missing.js', '/api/missing', '/api/'])('%s is a 404 and not the app', async (path) => {
   const reply = await fetch(server.url + path);
   expect([reply.status, (await reply.json()).code]).toEqual([404, 'not_found']);
+});
+
+test('an evidence file that the disk has lost is a 404 and not the app', async () => {
+  const world = await createWorld(server);
+  const audit = await world.started();
+  const { id } = await world.auditorA.attach(audit, audit.questions[0], Buffer.from('a photo'));
+  rmSync(server.context.mediaFolder, { recursive: true });
+  await expectProblem(world.lead.send('GET', `/evidence/${id}/file`), 404, 'not_found');
 });
 
 test('behind a TLS proxy, browsers are told to keep to TLS', async () => {
