@@ -1,0 +1,3 @@
+import Constants from 'expo-constants';
+
+export const defaultServerAddress: string = Constants.expoConfig?.extra?.apiUrl ?? '';

@@ -1,0 +1,1 @@
+export const defaultServerAddress: string = `${location.origin}/api`;

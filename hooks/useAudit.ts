@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { describeProblem } from '@/domain/problems';
+import { auditClosed } from '@/store/openAudits';
+import { useAppDispatch, useAppSelector } from './useStore';
+import { useIsOffline } from './useSync';
+import { useWorkspace } from './useWork';
+
+const GONE = { message: describeProblem('not_found') };
+const openScreens = new Map<string, number>();
+
+/** Keeps an audit's view in the store while a screen shows it, and fetches what the phone lacks. */
+export function useOpenAudit(auditId: string): { error: unknown; refetch: () => void } {
+  const workspace = useWorkspace();
+  const dispatch = useAppDispatch();
+  const [error, setError] = useState<unknown>();
+  const isOffline = useIsOffline();
+  const isGone = useAppSelector((state) => state.openAudits[auditId] === null);
+  const staleAt = useAppSelector(
+    ({ openAudits: { [auditId]: view } }) => view?.needsFetch && view.audit.updatedAt,
+  );
+
+  useEffect(() => {
+    const count = (step: number) =>
+      openScreens.set(auditId, (openScreens.get(auditId) ?? 0) + step).get(auditId);
+    count(1);
+    const unwatch = workspace.store.watch(auditId, setError);
+    return () => {
+      unwatch();
+      if (count(-1) === 0) dispatch(auditClosed(auditId));
+    };
+  }, [workspace, dispatch, auditId]);
+
+  const fetchAudit = useCallback(
+    () => void workspace.fetchAudit(auditId).then(() => setError(undefined), setError),
+    [workspace, auditId],
+  );
+  useEffect(() => {
+    if (staleAt) fetchAudit();
+  }, [fetchAudit, staleAt, isOffline]);
+
+  return { error: isGone ? GONE : error, refetch: isGone ? () => void workspace.sync.now() : fetchAudit };
+}
+
+/** The whole view. A screen under the runner keeps the one it had, so that a tap does not draw it again. */
+export function useAudit(auditId: string) {
+  const isFocused = useIsFocused();
+  const data = useAppSelector(
+    (state) => state.openAudits[auditId] ?? undefined,
+    (shown, next) => shown === next || !isFocused,
+  );
+  return { data, ...useOpenAudit(auditId) };
+}

@@ -1,0 +1,30 @@
+import { describeProblem } from '@/domain/problems';
+import type { IssueStatus } from '@/domain/schemas/issue';
+import { localApi } from '@/store/localApi';
+import { noticeShown } from '@/store/sync';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+const GONE = { message: describeProblem('not_found') };
+
+export const useUpcomingAudits = () => localApi.useUpcomingQuery();
+export const usePastAudits = (limit: number) => localApi.usePastQuery(limit);
+export const useAuditsAwaitingReview = () => localApi.useAwaitingReviewQuery();
+export const useIssues = (statuses: readonly IssueStatus[]) => localApi.useIssuesQuery(statuses);
+export const useLocalUnits = () => localApi.useUnitsQuery();
+export const useNotices = () => localApi.useNoticesQuery();
+export const useDraft = (draftKey: string, unitId: string) => localApi.useDraftQuery({ draftKey, unitId });
+
+// Runner rows show names, and must not be drawn again each time the list is merely read again.
+export const usePeople = () =>
+  localApi.usePeopleQuery(undefined, { selectFromResult: ({ data, error }) => ({ data, error }) });
+
+export function useIssue(id: string) {
+  const { currentData, error, refetch } = localApi.useIssueQuery(id);
+  return { data: currentData ?? undefined, error: currentData === null ? GONE : error, refetch };
+}
+
+export function useIncomingNotice() {
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector((state) => state.sync.incomingNotice);
+  return { notice, dismiss: () => void dispatch(noticeShown(null)) };
+}

@@ -1,0 +1,25 @@
+import { shallowEqual } from 'react-redux';
+import { dateIn } from '@/domain/dates';
+import { session } from '@/services/session';
+import type { SignedIn } from '@/store/session';
+import { sessionActions } from '@/store/sessionActions';
+import { useAppSelector } from './useStore';
+
+export { defaultServerAddress } from '@/config/server';
+
+export const useSessionStatus = () =>
+  useAppSelector(({ session: { status, error } }) => ({ status, error }), shallowEqual);
+
+export const useSessionActions = () => sessionActions;
+
+export function useSignedIn(): SignedIn {
+  const signedIn = useAppSelector((state) => state.session.signedIn);
+  if (!signedIn) throw new Error('This screen needs a signed-in user.');
+  return signedIn;
+}
+
+/** Today's date where the organisation is. It is looked at again with every change of state. */
+export const useToday = (): string =>
+  useAppSelector(({ session: { signedIn } }) =>
+    dateIn(signedIn?.organisation?.timeZone ?? 'UTC', session.now()),
+  );

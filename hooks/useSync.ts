@@ -1,0 +1,24 @@
+import { session } from '@/services/session';
+import { useAppSelector } from './useStore';
+
+export const useLink = () => useAppSelector((state) => state.sync.link);
+
+export const useIsOffline = (): boolean =>
+  useAppSelector(({ sync }) => ['offline', 'timeout', 'busy'].includes(sync.link.failure?.code ?? ''));
+
+async function syncNow(): Promise<void> {
+  const { sync } = session.workspace;
+  await sync.now();
+  if (!sync.state.failure) void sync.uploadNow();
+}
+
+/** Resolves once answers have gone and news has come. Files follow on their own. */
+export const useSyncNow = () => syncNow;
+
+export const useQueue = () => useAppSelector((state) => state.queue);
+
+export const usePendingCount = (auditId?: string): number =>
+  useAppSelector(({ queue }) => (auditId === undefined ? queue.total : (queue.countByAudit[auditId] ?? 0)));
+
+export const useUploadProgress = (evidenceId: string) =>
+  useAppSelector((state) => state.sync.uploads[evidenceId]);
