@@ -1,0 +1,16 @@
+import { useState } from 'react';
+import { errorMessage } from '@/components/ui';
+
+/** Wraps a button's action, and holds why it last failed. */
+export function useAttempt() {
+  const [failure, setFailure] = useState<string>();
+  const attempt = (action: () => Promise<unknown>) => async () => {
+    setFailure(undefined);
+    try {
+      await action();
+    } catch (error) {
+      setFailure(errorMessage(error));
+    }
+  };
+  return { failure, attempt };
+}
