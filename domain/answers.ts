@@ -5,8 +5,8 @@ type Valued = Pick<Answer, 'value'> | undefined;
 
 const valuePatterns: Record<QuestionType, RegExp> = {
   yesno: /^(yes|no|na)$/,
-  rating: /^([1-5]|na)$/,
-  number: /^(-?\d+(\.\d+)?|na)$/,
+  rating: /^[1-5]$/,
+  number: /^-?\d+(\.\d+)?$/,
   text: /^/,
 };
 

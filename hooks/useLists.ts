@@ -6,12 +6,12 @@ import { useAppDispatch, useAppSelector } from './useStore';
 
 const GONE = { message: describeProblem('not_found') };
 
-export const useUpcomingAudits = () => localApi.useUpcomingQuery();
+export const useUpcomingAudits = () => localApi.useUpcomingQuery(undefined);
 export const usePastAudits = (limit: number) => localApi.usePastQuery(limit);
-export const useAuditsAwaitingReview = () => localApi.useAwaitingReviewQuery();
+export const useAuditsAwaitingReview = () => localApi.useAwaitingReviewQuery(undefined);
 export const useIssues = (statuses: readonly IssueStatus[]) => localApi.useIssuesQuery(statuses);
-export const useLocalUnits = () => localApi.useUnitsQuery();
-export const useNotices = () => localApi.useNoticesQuery();
+export const useLocalUnits = () => localApi.useUnitsQuery(undefined);
+export const useNotices = () => localApi.useNoticesQuery(undefined);
 export const useDraft = (draftKey: string, unitId: string) => localApi.useDraftQuery({ draftKey, unitId });
 
 // Runner rows show names, and must not be drawn again each time the list is merely read again.

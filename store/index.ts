@@ -3,6 +3,7 @@ import { dashboardSlice } from './dashboard';
 import { localApi } from './localApi';
 import { openAudits } from './openAudits';
 import { queueSlice } from './queue';
+import { saveFailuresSlice } from './saveFailures';
 import { serverApi } from './serverApi';
 import { sessionSlice } from './session';
 import { syncSlice } from './sync';
@@ -13,6 +14,7 @@ const combined = combineReducers({
   queue: queueSlice.reducer,
   dashboard: dashboardSlice.reducer,
   openAudits,
+  saveFailures: saveFailuresSlice.reducer,
   [localApi.reducerPath]: localApi.reducer,
   [serverApi.reducerPath]: serverApi.reducer,
 });

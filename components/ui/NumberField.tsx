@@ -12,7 +12,7 @@ export interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChan
   signed?: boolean;
 }
 
-const signedKeypad = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const);
+export const signedKeypad = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const);
 
 export function NumberField({ value, onChange, signed, ...props }: NumberFieldProps) {
   const mark = useLocales()[0]?.decimalSeparator ?? '.';

@@ -12,7 +12,7 @@ import { template } from './template';
  */
 export const CURSOR_HEADER = 'x-sync-cursor';
 
-/** A page holds at most `limit` records, and ends early once it has 100 answers for each of them. */
+/** A page holds at most `limit` records and as many notices, and ends early once it has 100 answers for each of them. */
 export const MAX_PULL_LIMIT = 1000;
 
 export const pullQuery = z.object({

@@ -1,0 +1,57 @@
+import { shallowEqual } from 'react-redux';
+import { canClear } from '@/domain/access';
+import { Problem } from '@/domain/problems';
+import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import { useWork } from '@/hooks/useWork';
+import type { AnswerChange } from '@/services/work/answering';
+import { failureOf } from '@/store/failure';
+import { saveEnded, saveFailureKey } from '@/store/saveFailures';
+
+/** All that one question's row shows. It changes only when something about that question does. */
+export function useQuestion(auditId: string, questionId: string, userId: string) {
+  const row = useAppSelector(({ openAudits: { [auditId]: view }, saveFailures }) => {
+    const answer = view?.answers[questionId];
+    return {
+      answer,
+      isClearable: view ? canClear(view.audit, answer, userId) : false,
+      refusal: view?.refusals[questionId],
+      failure: saveFailures[saveFailureKey(auditId, questionId)],
+    };
+  }, shallowEqual);
+  const evidence = useAppSelector(
+    (state) => state.openAudits[auditId]?.evidence.filter((item) => item.questionId === questionId) ?? [],
+    shallowEqual,
+  );
+  const issues = useAppSelector(
+    (state) => state.openAudits[auditId]?.issues.filter((issue) => issue.questionId === questionId) ?? [],
+    shallowEqual,
+  );
+  return { ...row, evidence, issues };
+}
+
+/** Saves a change to an answer. It never rejects: a failure is shown at the question. */
+export function useSaveAnswer(auditId: string, questionId: string) {
+  const work = useWork();
+  const store = useAppStore();
+  const key = saveFailureKey(auditId, questionId);
+  return async (latest: AnswerChange): Promise<void> => {
+    const earlier = store.getState().saveFailures[key];
+    const change = earlier?.canRetry ? { ...earlier.change, ...latest } : latest;
+    try {
+      await work.saveAnswer(auditId, questionId, change);
+      if (store.getState().saveFailures[key]) store.dispatch(saveEnded({ key }));
+    } catch (error) {
+      const failure = { message: failureOf(error).message, change, canRetry: !(error instanceof Problem) };
+      store.dispatch(saveEnded({ key, failure }));
+    }
+  };
+}
+
+/** Questions of an audit whose last change is on screen but not on disk. */
+export const useUnsavedQuestionIds = (auditId: string): string[] =>
+  useAppSelector(({ saveFailures }) => {
+    const prefix = saveFailureKey(auditId, '');
+    return Object.keys(saveFailures)
+      .filter((key) => key.startsWith(prefix) && saveFailures[key]?.canRetry)
+      .map((key) => key.slice(prefix.length));
+  }, shallowEqual);

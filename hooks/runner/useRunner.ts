@@ -1,0 +1,51 @@
+import { useCallback } from 'react';
+import { shallowEqual } from 'react-redux';
+import { sectionLockOf, sectionOwnerOf, submissionOf } from '@/domain/access';
+import { countAnswered } from '@/domain/answers';
+import { checklistOf } from '@/domain/checklist';
+import type { Section } from '@/domain/schemas/template';
+import { scoreOf } from '@/domain/scoring';
+import { nextStepOf } from '@/domain/status';
+import { describeScore } from '@/domain/wording';
+import { useAppSelector, useAppStore } from '@/hooks/useStore';
+
+// Each selector here takes only what one part of the runner shows, so that a tap redraws little.
+
+export const useRunnerFrame = (auditId: string) =>
+  useAppSelector(({ openAudits: { [auditId]: view } }) => {
+    if (!view?.template) return undefined;
+    return { template: view.template, unitId: view.audit.unitId, unitName: view.unit?.name ?? '' };
+  }, shallowEqual);
+
+/** The audit as it stands when called, for handlers, which need it without following it. */
+export function useAuditSnapshot(auditId: string) {
+  const store = useAppStore();
+  return useCallback(() => store.getState().openAudits[auditId] ?? undefined, [store, auditId]);
+}
+
+export const useSectionStanding = (auditId: string, sectionId: string, userId: string) =>
+  useAppSelector(({ openAudits: { [auditId]: view } }) => {
+    if (!view) return undefined;
+    const { audit } = view;
+    const submission = submissionOf(audit, sectionId);
+    return {
+      lock: submission ? ('section_submitted' as const) : sectionLockOf(audit, sectionId, userId),
+      ownerId: sectionOwnerOf(audit, sectionId)?.userId ?? null,
+      submittedBy: submission?.submittedBy ?? null,
+      isQueued: view.queuedSectionIds.includes(sectionId),
+      refusal: view.refusals[sectionId],
+      awaitsAuditSubmission: audit.workflowStep === 0 && nextStepOf(audit) !== undefined,
+    };
+  }, shallowEqual);
+export type SectionStanding = NonNullable<ReturnType<typeof useSectionStanding>>;
+
+export function useProgress(auditId: string, section: Section) {
+  const view = useAppSelector((state) => state.openAudits[auditId]);
+  if (!view?.template) return { answered: 0, score: '' };
+  const result = scoreOf(checklistOf(view.template).questions, view.answers, view.audit);
+  const isFinal = view.audit.criticalFailures !== null;
+  return {
+    answered: countAnswered(section.questions, view.answers),
+    score: `${isFinal ? 'Score' : 'Provisional'}: ${describeScore(result)}`,
+  };
+}
