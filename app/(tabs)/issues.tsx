@@ -1,0 +1,1 @@
+export { IssueList as default } from '@/components/issues/IssueList';

@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSyncNow } from '@/hooks/useSync';
+
+interface Props<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** Rows of one kind reuse each other's views. */
+  kindOf?: (item: Item) => string;
+  cardOf: (item: Item) => ReactElement;
+  header?: ReactElement;
+  empty?: ReactElement;
+}
+
+/** Any number of cards, for a screen that does not scroll by itself. Pulling it down syncs. */
+export function CardList<Item>({ items, keyOf, kindOf, cardOf, header, empty }: Props<Item>) {
+  const syncNow = useSyncNow();
+  const [isRefreshing, setRefreshing] = useState(false);
+  async function refresh() {
+    setRefreshing(true);
+    await syncNow();
+    setRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      tabIndex={0}
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      renderItem={({ item }) => <View className="px-4 py-1.5">{cardOf(item)}</View>}
+      ListHeaderComponent={header ? <View className="gap-3 px-4 pb-1.5 pt-4">{header}</View> : undefined}
+      ListEmptyComponent={empty}
+      ListFooterComponent={<View className="h-3" />}
+    />
+  );
+}
