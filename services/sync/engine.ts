@@ -99,7 +99,7 @@ export class SyncEngine {
     return !error;
   }
 
-  private async pushAndPull(): Promise<LinkError | null> {
+  private async pushAndPull(): Promise<Error | null> {
     for (let hasChanged = false; ; hasChanged = true) {
       const fault = await this.pusher.push().catch((error: unknown) => {
         // The pull will bring the reset that queues everything again, in order.

@@ -2,6 +2,7 @@ import { limits } from '@/domain/limits';
 import { describeProblem } from '@/domain/problems';
 import { batchResult, type AnswerBatch } from '@/domain/schemas/answer';
 import { LinkError, Refused } from '../api/errors';
+import type { Sql } from '../db/database';
 import { conclude, countAttempt, findItems } from '../db/outbox';
 import { ofKind, refusedQuestionOf, type Item } from '../db/outboxItem';
 import { removeFiles } from '../work/evidence';
@@ -13,6 +14,14 @@ import { carriedBy, noContent, requestFor } from './requests';
 // At up to six bytes a character once escaped, this stays below the server's limit on a body.
 const BATCH_CHARACTERS = 1_000_000;
 
+/** One pass over the outbox. */
+interface Round {
+  /** What left an item pending without stopping the rest: a server fault, or a failed write here. */
+  faults: Error[];
+  /** The seqs of lone items that the server took, so that what follows them goes even from a full disk. */
+  taken: Set<number>;
+}
+
 /** Sends the outbox, audit by audit. Files are the uploader's. */
 export class Pusher {
   private readonly batchSize = new AdaptiveSize(10, limits.answersPerBatch);
@@ -20,10 +29,10 @@ export class Pusher {
   constructor(private readonly context: SyncContext) {}
 
   /**
-   * Resolves with the server fault that left something pending, if there was one: it holds up only
+   * Resolves with the fault that left something pending, if there was one: it holds up only
    * what depends on it. Rejects when the link itself is down.
    */
-  async push(): Promise<LinkError | null> {
+  async push(): Promise<Error | null> {
     // Fewest attempts first, so that an audit which keeps timing out starves no other.
     const audits = await this.context.store.use((sql) =>
       sql.all<{ auditId: string }>(
@@ -31,19 +40,19 @@ export class Pusher {
          GROUP BY auditId ORDER BY max(attempts), min(seq)`,
       ),
     );
-    const faults: LinkError[] = [];
-    for (const { auditId } of audits) await this.pushAudit(auditId, faults);
-    await this.pushReadNotices(faults);
-    return faults[0] ?? null;
+    const round: Round = { faults: [], taken: new Set() };
+    for (const { auditId } of audits) await this.pushAudit(auditId, round);
+    await this.pushReadNotices(round);
+    return round.faults[0] ?? null;
   }
 
-  private async pushAudit(auditId: string, faults: LinkError[]): Promise<void> {
+  private async pushAudit(auditId: string, round: Round): Promise<void> {
     const { store, waitingKeys } = this.context;
     const look = () =>
-      store.use(async (sql) => ({
-        unsent: await findItems(sql, `state IN ('pending', 'failed') AND auditId = ?`, auditId),
-        unstamped: waitingKeys(),
-      }));
+      store.use(async (sql) => {
+        const items = await findItems(sql, `state IN ('pending', 'failed') AND auditId = ?`, auditId);
+        return { unsent: items.filter(({ seq }) => !round.taken.has(seq)), unstamped: waitingKeys() };
+      });
     let { unsent, unstamped } = await look();
     // Edits made meanwhile wait for the next round, so that steady typing cannot keep this one going.
     const lastSeq = unsent.at(-1)?.seq ?? 0;
@@ -58,8 +67,8 @@ export class Pusher {
         if (!first) break;
         items.forEach(({ seq }) => tried.add(seq));
         const others = unsent;
-        await this.attempt(items, faults, () =>
-          stage === 'batch' ? this.sendBatch(auditId, items) : this.sendAlone(first, others),
+        await this.attempt(items, round, () =>
+          stage === 'batch' ? this.sendBatch(auditId, items, round) : this.sendAlone(first, others, round),
         );
         ({ unsent, unstamped } = await look());
       }
@@ -74,24 +83,34 @@ export class Pusher {
       .filter((item) => (characters += JSON.stringify(item.payload).length) <= BATCH_CHARACTERS);
   }
 
-  private async attempt(items: Item[], faults: LinkError[], send: () => Promise<void>): Promise<void> {
-    const { store } = this.context;
+  /** If a verdict cannot be written, its items stay pending and are sent again. */
+  private writeVerdict<Result>(
+    round: Round,
+    job: (sql: Sql) => Promise<Result>,
+  ): Promise<Result | undefined> {
+    return this.context.store.write(job).catch((error: Error) => void round.faults.push(error));
+  }
+
+  private async attempt(items: Item[], round: Round, send: () => Promise<unknown>): Promise<void> {
     try {
       await send();
     } catch (error) {
       if (error instanceof Refused) {
         const { code, detail, questionIds } = error.problem;
-        return store.write((sql) => refuse(sql, items, { code, detail, questionIds }));
+        return this.writeVerdict(round, (sql) => refuse(sql, items, { code, detail, questionIds }));
       }
       if (!(error instanceof LinkError)) throw error;
       if (error.code === 'timeout' && items.length > 1) this.batchSize.shrink(items.length);
-      await store.use((sql) => countAttempt(sql, items, { code: error.code, detail: error.message }));
+      // The count only informs, so a full disk must not hide what is wrong with the link.
+      await this.context.store
+        .use((sql) => countAttempt(sql, items, { code: error.code, detail: error.message }))
+        .catch(() => undefined);
       if (error.code !== 'fault') throw error;
-      faults.push(error);
+      round.faults.push(error);
     }
   }
 
-  private async sendBatch(auditId: string, items: Item[]): Promise<void> {
+  private async sendBatch(auditId: string, items: Item[], round: Round): Promise<void> {
     const { store, clock } = this.context;
     const evidence = ofKind(items, 'evidence').map((item) => item.payload);
     const json: AnswerBatch = {
@@ -106,34 +125,35 @@ export class Pusher {
       json,
     });
     this.batchSize.took(clock.elapsed() - began);
-    await store.write((sql) => recordBatch(sql, auditId, items, result));
+    await this.writeVerdict(round, (sql) => recordBatch(sql, auditId, items, result));
   }
 
-  private async sendAlone(item: Item, unsent: Item[]): Promise<void> {
-    const { store, media } = this.context;
+  private async sendAlone(item: Item, unsent: Item[], round: Round): Promise<void> {
     const inSection =
       item.kind === 'section' ? unsent.filter((other) => other.sectionId === item.sectionId) : [];
     const questionIds = inSection.flatMap((other) => refusedQuestionOf(other) ?? []);
     if (questionIds.length > 0) {
       const error = { code: 'answers_refused', detail: describeProblem('answers_refused'), questionIds };
-      return store.write((sql) => refuse(sql, [item], error));
+      return this.writeVerdict(round, (sql) => refuse(sql, [item], error));
     }
     await sendQueued(this.context, ...requestFor(item, unsent)).catch((error: unknown) => {
       const neverArrived = item.kind === 'deletion' && error instanceof Refused && error.status === 404;
       if (!neverArrived) throw error;
     });
-    await removeFiles(media, await store.write((sql) => acknowledge(sql, item, carriedBy(item, unsent))));
+    round.taken.add(item.seq);
+    const deleted = await this.writeVerdict(round, (sql) => acknowledge(sql, item, carriedBy(item, unsent)));
+    await removeFiles(this.context.media, deleted ?? []);
   }
 
-  private async pushReadNotices(faults: LinkError[]): Promise<void> {
+  private async pushReadNotices(round: Round): Promise<void> {
     const { store } = this.context;
     const pending = await store.use((sql) => findItems(sql, `state = 'pending' AND auditId = ''`));
     const items = ofKind(pending, 'noticeRead').slice(0, this.batchSize.value);
     if (items.length === 0) return;
-    await this.attempt(items, faults, async () => {
+    await this.attempt(items, round, async () => {
       const json = { ids: items.map((item) => item.payload.id) };
       await sendQueued(this.context, noContent, { method: 'POST', path: '/notices/read', json });
-      await store.use((sql) => conclude(sql, items, 'sent'));
+      await this.writeVerdict(round, (sql) => conclude(sql, items, 'sent'));
     });
   }
 }
