@@ -20,6 +20,8 @@ export interface DeviceOptions {
   clock?: SettableClock;
   fetch?: Fetch;
   newId?: () => string;
+  /** False is quicker, and changes nothing that a kill can show: only a power cut needs the flush. */
+  fsync?: boolean;
 }
 
 /** A call from the engine to the phone: `runAsync` with its statement, `keep`, `write` and so on. */
@@ -90,7 +92,7 @@ export class Device {
     const { fetch } = this.mortal('network', { fetch: this.fetch });
     this.workspace = await openWorkspace({
       user: JSON.parse(fs.readFileSync(this.pathOf('user.json'), 'utf8')) as User,
-      connection: this.mortal('sql', sqliteConnection(this.database)),
+      connection: this.mortal('sql', sqliteConnection(this.database, this.options.fsync)),
       transport: new Transport(baseUrlFor(this.url), fetch),
       tokens: this.mortal('tokens', tokenFile(this.pathOf('tokens.json'))),
       media: this.mortal('media', mediaFolder(this.pathOf('media'), this.fetch)),

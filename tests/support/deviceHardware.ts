@@ -76,12 +76,16 @@ export class SettableLocator implements Locator {
   }
 }
 
-export function sqliteConnection(database: Sqlite.Database): SqlConnection {
+export function sqliteConnection(database: Sqlite.Database, fsync = true): SqlConnection {
+  if (!fsync) database.pragma('synchronous = OFF');
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepared = (source: string) =>
+    statements.get(source) ?? statements.set(source, database.prepare(source)).get(source)!;
   return {
-    execAsync: async (script) => void database.exec(script),
-    runAsync: async (statement, params) => database.prepare(statement).run(params),
-    getAllAsync: async <Row>(query: string, params: unknown[]) =>
-      database.prepare(query).all(params) as Row[],
+    execAsync: async (script) =>
+      void database.exec(fsync ? script : script.replace('synchronous = FULL', 'synchronous = OFF')),
+    runAsync: async (statement, params) => prepared(statement).run(params),
+    getAllAsync: async <Row>(query: string, params: unknown[]) => prepared(query).all(params) as Row[],
     closeAsync: async () => void database.close(),
   };
 }
