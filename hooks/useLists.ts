@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { describeProblem } from '@/domain/problems';
 import type { IssueStatus } from '@/domain/schemas/issue';
 import { localApi } from '@/store/localApi';
@@ -26,5 +27,5 @@ export function useIssue(id: string) {
 export function useIncomingNotice() {
   const dispatch = useAppDispatch();
   const notice = useAppSelector((state) => state.sync.incomingNotice);
-  return { notice, dismiss: () => void dispatch(noticeShown(null)) };
+  return { notice, dismiss: useCallback(() => void dispatch(noticeShown(null)), [dispatch]) };
 }

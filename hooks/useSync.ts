@@ -22,3 +22,8 @@ export const usePendingCount = (auditId?: string): number =>
 
 export const useUploadProgress = (evidenceId: string) =>
   useAppSelector((state) => state.sync.uploads[evidenceId]);
+
+export const useHasExpired = (): boolean =>
+  useAppSelector(({ sync }) => sync.link.failure?.code === 'expired');
+
+export const useBlockedBy = () => useAppSelector(({ sync }) => sync.link.blockedBy);

@@ -3,6 +3,7 @@ import { foregrounds, type Foreground } from './theme';
 
 const variants = {
   title: 'font-heavy text-2xl',
+  bar: 'font-heavy text-base',
   heading: 'font-strong text-lg',
   strong: 'font-strong text-base',
   body: 'font-regular text-base',

@@ -42,6 +42,7 @@ export function switchToNewPhone() {
   unboxPhone();
 }
 
+export const isAppRunning = () => mounted !== undefined;
 export const currentPath = () => routerStore.getRouteInfo().pathname;
 export const goTo = (href: Href) => act(() => router.push(href));
 /** The system's back button or swipe. */

@@ -10,7 +10,16 @@ import { unboxPhone, wipePhone } from './phone';
 import { sqlite } from './sqlite';
 import { trackTimers } from './timers';
 
-export { currentPath, goBack, goTo, killApp, launchApp, restartApp, switchToNewPhone } from './app';
+export {
+  currentPath,
+  goBack,
+  goTo,
+  isAppRunning,
+  killApp,
+  launchApp,
+  restartApp,
+  switchToNewPhone,
+} from './app';
 export { setAppState } from './appState';
 export { choose, pickDate, swipeToPage, tap, typeInto } from './controls';
 export { network, setAirplaneMode } from './network';

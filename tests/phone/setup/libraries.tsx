@@ -29,15 +29,11 @@ jest.mock('expo-crypto/build/ExpoCrypto', () => {
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const { phone } = require('./phone');
+  const get = () => ({ scheme: 'internal-audit', extra: { apiUrl: phone.apiUrl } });
   return {
     ...actual,
     __esModule: true,
-    default: {
-      ...actual.default,
-      get expoConfig() {
-        return { scheme: 'internal-audit', extra: { apiUrl: phone.apiUrl } };
-      },
-    },
+    default: Object.defineProperty({ ...actual.default }, 'expoConfig', { get }),
   };
 });
 

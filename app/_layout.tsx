@@ -1,0 +1,21 @@
+import '@/global.css';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Shell } from '@/components/shell/Shell';
+import { StoreProvider } from '@/hooks/StoreProvider';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+void preventAutoHideAsync();
+
+export default function RootLayout() {
+  return (
+    <GestureHandlerRootView>
+      <StoreProvider>
+        <StatusBar style="dark" />
+        <Shell />
+      </StoreProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+import { ScheduleEditor } from '@/components/schedule/ScheduleEditor';
+
+export default function NewScheduleRoute() {
+  return <ScheduleEditor />;
+}
