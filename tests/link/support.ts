@@ -15,7 +15,7 @@ interface Field {
 }
 
 /** The real server over HTTP for a file's tests, and phones that are put away after each. */
-export function useField(): Field {
+export function setUpField(): Field {
   const devices: Device[] = [];
   const field = {
     async phone(username = 'auditor-a', options?: DeviceOptions) {
@@ -41,3 +41,9 @@ export const sent = (device: Device, pattern: RegExp) =>
 
 export const valuesOf = (audit: { answers: { value: string | null }[] }) =>
   audit.answers.map(({ value }) => value);
+
+/** Answers in the server's place. */
+export const replyWith =
+  (status: number, body = '') =>
+  async () =>
+    new Response(body, { status });

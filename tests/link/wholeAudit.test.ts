@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { issueDraftKey } from '@/services/work/drafts';
 import { noNetwork } from '../support/deviceNetwork';
-import { useField, valuesOf } from './support';
+import { setUpField, valuesOf } from './support';
 
-const field = useField();
+const field = setUpField();
 
 test('an audit done offline, across a restart, arrives with its photos, its issue and its score', async () => {
   const { world } = field;

@@ -1,4 +1,4 @@
-import type { DeviceRequest } from '../support/deviceNetwork';
+import { type DeviceRequest, withBody, withPageLimit } from '../support/deviceNetwork';
 import type { Phone } from './phone';
 import type { Random } from './random';
 
@@ -37,9 +37,9 @@ export class Network {
   }
 
   private async decide(phone: Phone, request: DeviceRequest, { answer, fail }: Caller): Promise<void> {
-    const serve = (changed?: Partial<DeviceRequest>) => this.serve(phone, { ...request, ...changed });
-    const pass = async (changed?: Partial<DeviceRequest>) => {
-      const reply = await serve(changed);
+    const serve = (sent = request) => this.serve(phone, sent);
+    const pass = async (sent = request) => {
+      const reply = await serve(sent);
       this.inFlight.push(() => answer(reply));
     };
     if (this.isHealed) return answer(await serve());
@@ -56,22 +56,13 @@ export class Network {
       [
         request.method === 'PUT' ? 20 : 0,
         'cut upload',
-        () =>
-          serve({ init: { ...request.init, body: body.subarray(0, body.length >> 1) } }).then(() =>
-            fail(broken()),
-          ),
+        () => serve(withBody(request, body.subarray(0, body.length >> 1))).then(() => fail(broken())),
       ],
-      [isPull ? 25 : 0, 'small page', () => pass({ url: withLimit(request.url, this.random.between(1, 2)) })],
+      [isPull ? 25 : 0, 'small page', () => pass(withPageLimit(request, this.random.between(1, 2)))],
       [75, 'no fault', pass],
     ];
     const [name, happen] = this.random.weighted(faults.map(([weight, ...fault]) => [weight, fault]));
     this.count(name);
     await happen();
   }
-}
-
-function withLimit(address: string, limit: number): string {
-  const url = new URL(address);
-  url.searchParams.set('limit', String(limit));
-  return url.href;
 }

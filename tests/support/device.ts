@@ -120,6 +120,16 @@ export class Device {
   files = () => fs.readdirSync(this.pathOf('media'));
   pathOf = (name: string) => path.join(this.folder, name);
 
+  /** Reads what is on disk, whether or not the app is running. */
+  readDatabase(query: string): any[] {
+    const database = new Sqlite(this.pathOf('work.db'));
+    try {
+      return database.prepare(query).all();
+    } finally {
+      database.close();
+    }
+  }
+
   answer = (audit: HasId, question: HasId, value: string | null, extra?: object) =>
     this.work.saveAnswer(audit.id, question.id, { value, ...extra });
 

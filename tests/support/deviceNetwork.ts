@@ -47,3 +47,12 @@ export function whenSending(pattern: RegExp, interceptor: Interceptor, times = 1
   return (request, send) =>
     pattern.test(`${request.method} ${request.path}`) && left-- > 0 ? interceptor(request, send) : send();
 }
+
+export function withPageLimit(request: DeviceRequest, limit: number): DeviceRequest {
+  const url = new URL(request.url);
+  url.searchParams.set('limit', String(limit));
+  return { ...request, url: url.href };
+}
+
+export const withBody = (request: DeviceRequest, body: Uint8Array | AsyncIterable<Uint8Array>) =>
+  ({ ...request, init: { ...request.init, body, duplex: 'half' } }) as DeviceRequest;
