@@ -15,7 +15,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import type { Dashboard } from '@/domain/schemas/dashboard';
-import { describeTime } from '@/components/report/describeTime';
+import { describeMoment } from '@/components/shell/moment';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 import { useIsOffline } from '@/hooks/useSync';
 import { RiskChart } from './RiskChart';
@@ -91,13 +91,13 @@ export function DashboardScreen() {
                   <Banner
                     tone="warning"
                     icon="time-outline"
-                    message={`Not up to date. These figures are from ${describeTime(dashboard.generatedAt)}.`}
+                    message={`Not up to date. These figures are from ${describeMoment(dashboard.generatedAt)}.`}
                   />
                 ) : (
                   <Text
                     variant="small"
                     color="muted"
-                  >{`Updated ${describeTime(dashboard.generatedAt)}`}</Text>
+                  >{`Updated ${describeMoment(dashboard.generatedAt)}`}</Text>
                 )}
                 <Overview {...dashboard} />
               </>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { EvidenceStrip } from '@/components/evidence/EvidenceStrip';
 import { Card, Icon, softFills, Text } from '@/components/ui';
-import { describeTime } from '@/components/report/describeTime';
+import { describeMoment } from '@/components/shell/moment';
 import { usePersonName } from '@/hooks/usePersonName';
 import type { IssueView, ResponseView } from '@/services/work/views';
 import { UnsentChip } from './IssueChips';
@@ -31,7 +31,7 @@ export function Timeline({ issue }: { issue: IssueView }) {
             <View>
               <Text variant="strong">{`${step.done} by ${nameOf(step.byUserId)}`}</Text>
               <Text variant="caption" color="muted">
-                {describeTime(step.createdAt)}
+                {describeMoment(step.createdAt)}
               </Text>
             </View>
             {step.text !== '' && <Text selectable>{step.text}</Text>}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { EvidenceStrip } from '@/components/evidence/EvidenceStrip';
-import { describeTime } from '@/components/report/describeTime';
+import { describeMoment } from '@/components/shell/moment';
 import { AnswerHistory } from '@/components/runner/AnswerHistory';
 import { Card, Chip, riskTone, Text } from '@/components/ui';
 import { describePlace, describeValue, riskLabels } from '@/domain/wording';
@@ -23,7 +23,7 @@ export function AnswerCard({ number, question, answer, evidence, flags }: Review
         <View className="gap-0.5">
           {Boolean(answer.remark) && <Text variant="small">{answer.remark}</Text>}
           <Text variant="caption" color="muted">
-            {`${nameOf(answer.answeredBy)} · ${describeTime(answer.answeredAt)}`}
+            {`${nameOf(answer.answeredBy)} · ${describeMoment(answer.answeredAt)}`}
           </Text>
           <Text variant="caption" color={answer.site === 'off' || answer.mocked ? 'caution' : 'muted'}>
             {describePlace(answer)}

@@ -62,7 +62,7 @@ export function NextStep({ audit, ends }: Props) {
         <Button
           label={isOffline ? 'The next step needs a connection' : `Next step: ${stepTitle(next)}`}
           className="grow"
-          disabled={isOffline}
+          disabled={isOffline || opened !== undefined}
           onPress={() => setOpened(next)}
         />
       )}

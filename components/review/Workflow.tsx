@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import type { Audit } from '@/domain/schemas/audit';
-import { describeTime } from '@/components/report/describeTime';
+import { describeMoment } from '@/components/shell/moment';
 import { usePersonName } from '@/hooks/usePersonName';
 
 export const stepTitle = (step: string) => step.charAt(0).toUpperCase() + step.slice(1);
@@ -13,7 +13,7 @@ export function Workflow({ audit }: { audit: Audit }) {
     <View key={step} className="flex-row gap-2">
       <Icon name="checkmark-circle-outline" color="success" />
       <View className="flex-1">
-        <Text variant="small">{`${stepTitle(step)} · ${nameOf(byUserId)} · ${describeTime(takenAt)}`}</Text>
+        <Text variant="small">{`${stepTitle(step)} · ${nameOf(byUserId)} · ${describeMoment(takenAt)}`}</Text>
         {note !== null && <Text variant="small" color="muted">{`Note: ${note}`}</Text>}
         {overrideReason !== null && (
           <Text variant="small" color="caution">{`Reason to approve anyway: ${overrideReason}`}</Text>

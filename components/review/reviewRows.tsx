@@ -3,7 +3,7 @@ import { issueRow } from '@/components/issues/IssueCard';
 import { headed, type Row } from '@/components/issues/rows';
 import { Card, Text } from '@/components/ui';
 import type { LogEntry } from '@/domain/schemas/audit';
-import { describeTime } from '@/components/report/describeTime';
+import { describeMoment } from '@/components/shell/moment';
 import type { EvidenceView } from '@/services/work/views';
 import type { HeldAudit } from '@/components/report/result';
 import { AnswerCard } from './AnswerCard';
@@ -54,7 +54,7 @@ export const logRowsOf = (entries: LogEntry[]): Row[] =>
         <Card>
           <Text variant="small">{entry.detail}</Text>
           <Text variant="caption" color="muted">
-            {`${entry.actorName} · ${describeTime(entry.at)}`}
+            {`${entry.actorName} · ${describeMoment(entry.at)}`}
           </Text>
         </Card>
       ),
