@@ -1,8 +1,10 @@
 import type { CameraView } from 'expo-camera';
 import { limits } from '@/domain/limits';
 import type { Capture } from '../ports';
-import { EmptyCaptureError, secondsSince, type Camera } from './capturing';
+import { EmptyCaptureError, secondsSince, type Camera, type Recording } from './capturing';
 import { shrinkPhoto } from './photo';
+
+const REPEAT_STOP_MS = 500;
 
 async function record(view: CameraView): Promise<Capture> {
   const startedAt = performance.now();
@@ -17,7 +19,19 @@ async function record(view: CameraView): Promise<Capture> {
   };
 }
 
+function startVideo(view: CameraView): Recording {
+  let repeating: ReturnType<typeof setInterval> | undefined;
+  return {
+    finished: record(view).finally(() => clearInterval(repeating)),
+    stop() {
+      view.stopRecording();
+      // The camera starts in its own time, and ignores a stop that comes before it has.
+      repeating ??= setInterval(() => view.stopRecording(), REPEAT_STOP_MS);
+    },
+  };
+}
+
 export const cameraOf = (view: CameraView): Camera => ({
   takePhoto: async () => shrinkPhoto((await view.takePictureAsync({ quality: 0.95 })).uri),
-  startVideo: async () => ({ finished: record(view), stop: () => view.stopRecording() }),
+  startVideo: async () => startVideo(view),
 });
