@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { describeProblem } from '@/domain/problems';
 import { auditClosed } from '@/store/openAudits';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { useAppDispatch, useAppSelector, useFocusedSelector } from './useStore';
 import { useIsOffline } from './useSync';
 import { useWorkspace } from './useWork';
 
@@ -42,12 +41,7 @@ export function useOpenAudit(auditId: string): { error: unknown; refetch: () => 
   return { error: isGone ? GONE : error, refetch: isGone ? () => void workspace.sync.now() : fetchAudit };
 }
 
-/** The whole view. A screen under the runner keeps the one it had, so that a tap does not draw it again. */
 export function useAudit(auditId: string) {
-  const isFocused = useIsFocused();
-  const data = useAppSelector(
-    (state) => state.openAudits[auditId] ?? undefined,
-    (shown, next) => shown === next || !isFocused,
-  );
+  const data = useFocusedSelector((state) => state.openAudits[auditId] ?? undefined);
   return { data, ...useOpenAudit(auditId) };
 }

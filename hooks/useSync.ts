@@ -1,5 +1,5 @@
 import { session } from '@/services/session';
-import { useAppSelector } from './useStore';
+import { useAppSelector, useFocusedSelector } from './useStore';
 
 export const useLink = () => useAppSelector((state) => state.sync.link);
 
@@ -18,7 +18,9 @@ export const useSyncNow = () => syncNow;
 export const useQueue = () => useAppSelector((state) => state.queue);
 
 export const usePendingCount = (auditId?: string): number =>
-  useAppSelector(({ queue }) => (auditId === undefined ? queue.total : (queue.countByAudit[auditId] ?? 0)));
+  useFocusedSelector(({ queue }) =>
+    auditId === undefined ? queue.total : (queue.countByAudit[auditId] ?? 0),
+  );
 
 export const useUploadProgress = (evidenceId: string) =>
   useAppSelector((state) => state.sync.uploads[evidenceId]);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { LocationBadge } from '@/components/location/LocationBadge';
 import { Chip, ProgressBar, Text } from '@/components/ui';
@@ -18,31 +19,30 @@ function SentBadge({ auditId }: { auditId: string }) {
   );
 }
 
-// Apart from the badges, which a tap has no reason to draw again.
-function Figures({ auditId, section }: { auditId: string; section: Section }) {
+// Apart from the figures, since a tap has no reason to draw them again.
+const Badges = memo(function Badges({ auditId }: { auditId: string }) {
+  return (
+    <>
+      <LocationBadge />
+      <SentBadge auditId={auditId} />
+    </>
+  );
+});
+
+/** The score has a line to itself, so that its length never moves the questions. */
+export function ProgressLine({ auditId, section }: { auditId: string; section: Section }) {
   const { answered, score } = useProgress(auditId, section);
   const total = section.questions.length;
   return (
-    <>
+    <View testID="progress-line" className="gap-1 px-3 pb-2">
+      <View className="flex-row flex-wrap items-center gap-1">
+        <Text variant="label" className="grow">{`${answered} of ${total} answered`}</Text>
+        <Badges auditId={auditId} />
+      </View>
       <ProgressBar label="Section progress" value={answered / total} />
-      <Text variant="label">{`${answered} of ${total} answered`}</Text>
       <Text variant="caption" color="muted">
         {score}
       </Text>
-    </>
-  );
-}
-
-export function ProgressLine({ auditId, section }: { auditId: string; section: Section }) {
-  return (
-    <View testID="progress-line" className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-3 pb-2">
-      <View className="shrink grow basis-[12rem] gap-1">
-        <Figures auditId={auditId} section={section} />
-      </View>
-      <View className="max-w-full items-end gap-1">
-        <SentBadge auditId={auditId} />
-        <LocationBadge />
-      </View>
     </View>
   );
 }

@@ -16,7 +16,7 @@ export function QuestionHeading({ question, number, answer, onClear }: Props) {
   const needs = [!question.mandatory && 'Optional', question.evidenceRequired && 'Evidence required'];
   return (
     <>
-      <View className="-mt-2 min-h-target flex-row flex-wrap items-center gap-x-2">
+      <View className="-mt-2 min-h-target flex-row flex-wrap content-center items-center gap-x-2">
         <View>
           <Chip label={riskLabels[question.riskGrade]} tone={riskTone[question.riskGrade]} />
         </View>

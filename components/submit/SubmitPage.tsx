@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Banner, Button, errorMessage, Screen } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useSync';
@@ -16,6 +17,8 @@ export function SubmitPage({ label, onSubmit, children }: Props) {
     <>
       {error !== undefined && <Banner tone="danger" message={errorMessage(error)} />}
       <Button label={label} icon="lock-closed-outline" onPress={() => onSubmit().catch(setError)} />
+      {/* Where the button that led here was, so that a double tap seals nothing. */}
+      <Button label="Not yet" variant="quiet" onPress={router.back} />
     </>
   );
   return (

@@ -1,0 +1,57 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { spawnServer } from '../../support/server';
+import { createWorld, type Plan, type World } from '../../support/world';
+import { UNIT_PLACE } from '../../support/worldMember';
+import { hardware } from '../fakes';
+import { tap } from '../setup';
+import { signIn } from '../signIn';
+
+/** A real server for the file, and a new organisation for each test. */
+export function withWorld() {
+  const given = {} as { server: Awaited<ReturnType<typeof spawnServer>>; world: World };
+  beforeAll(async () => void (given.server = await spawnServer()));
+  afterAll(() => given.server.stop());
+  beforeEach(async () => void (given.world = await createWorld(given.server)));
+  return given;
+}
+
+export async function continueFromHome(world: World) {
+  await tap(new RegExp(world.unit.name));
+  await tap('Continue');
+  await screen.findByTestId('progress-line');
+}
+
+/** Auditor A, standing in the unit, with a started audit open in the runner. */
+export async function inRunner(world: World, plan?: Plan) {
+  const audit = await world.started(plan);
+  hardware.gps.setFix(UNIT_PLACE);
+  await signIn(world, 'auditor-a');
+  await continueFromHome(world);
+  return audit;
+}
+
+export const question = (number: number) => within(screen.getByTestId(`question-${number}`));
+
+export async function answer(number: number, choice: string) {
+  await screen.findByTestId(`question-${number}`);
+  fireEvent.press(question(number).getByRole('radio', { name: choice }));
+  await question(number).findByRole('radio', { name: choice, checked: true });
+}
+
+export async function addPhoto(number: number) {
+  fireEvent.press(question(number).getByRole('button', { name: 'Add evidence' }));
+  await tap('Take photo');
+  await screen.findByText('Photo saved');
+  await tap('Done');
+  await screen.findByTestId(`question-${number}`);
+}
+
+export async function openSummary() {
+  await tap('Submit section');
+  await screen.findByText('Provisional audit score');
+}
+
+export async function submitSection() {
+  await openSummary();
+  await tap('Submit section');
+}
