@@ -28,7 +28,7 @@ export function Refusals({ view: { audit, template, refusals } }: { view: AuditV
         <Banner
           tone="danger"
           message={`The server refused your last step on this audit. ${whole.detail}`}
-          action={{ label: 'Pending uploads', onPress: () => router.navigate('/settings') }}
+          action={{ label: 'Pending uploads', onPress: () => router.navigate('/pending-uploads') }}
         />
       )}
       {lines.map(({ message, query }) => (
