@@ -17,7 +17,7 @@ export function IssueCard({ issue }: { issue: IssueView }) {
         {issue.title}
       </Text>
       <Text variant="small" color="muted">
-        {[unitNameOf(issue.unitId), owner, `Due ${describeDate(issue.dueDate)}`].filter(Boolean).join(' · ')}
+        {`${unitNameOf(issue.unitId)} · ${owner}\nDue ${describeDate(issue.dueDate)}`}
       </Text>
       <IssueChips issue={issue} />
     </Card>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import { z } from 'zod';
 import {
   Banner,
   Button,
@@ -32,6 +33,10 @@ import { ownerOptions } from './OwnerDialog';
 const DAYS_TO_COMPLY = 14;
 const SUGGESTED_TITLE_LENGTH = 200;
 
+const NO_OWNER = { value: '', label: 'Leave to a lead' };
+
+const formFields = issueFields.extend({ ownerId: z.string().transform((ownerId) => ownerId || null) });
+
 export interface IssueSubject {
   audit: Audit;
   question: Question | undefined;
@@ -51,11 +56,11 @@ export function IssueForm({ audit, question, draftKey, draft, owners }: Props) {
   const [id] = useState(work.newId);
   const [isDiscarding, setDiscarding] = useState(false);
   const [isFinished, setFinished] = useState(false);
-  const form = useSchemaForm(issueFields, {
+  const form = useSchemaForm(formFields, {
     title: titleFrom(question?.text ?? ''),
     description: '',
     riskGrade: question?.riskGrade ?? 'medium',
-    ownerId: owners.length === 1 ? owners[0]?.id : null,
+    ownerId: owners.length === 1 ? owners[0]?.id : NO_OWNER.value,
     dueDate: shiftDate(useToday(), DAYS_TO_COMPLY),
     ...draft.fields,
   });
@@ -105,8 +110,7 @@ export function IssueForm({ audit, question, draftKey, draft, owners }: Props) {
           control={control}
           name="ownerId"
           label="Owner"
-          placeholder="Leave to a lead"
-          options={ownerOptions(owners)}
+          options={[NO_OWNER, ...ownerOptions(owners)]}
         />
       ) : (
         <Banner message="This unit has no auditee yet. A lead will set the owner." />

@@ -43,7 +43,7 @@ function IssueDetail({ issue }: { issue: IssueView }) {
   const nameOf = usePersonName();
   const unitNameOf = useUnitName();
   const kinds = offeredResponses(issue, user);
-  return (
+  const story = (
     <>
       <Card stripe={riskTone[issue.riskGrade]}>
         <Text role="heading" aria-level={2} variant="heading">
@@ -57,16 +57,17 @@ function IssueDetail({ issue }: { issue: IssueView }) {
       </Card>
       <SectionHeading title="Timeline" />
       <Timeline issue={issue} />
-      {kinds.length > 0 && <ResponseForm issue={issue} kinds={kinds} />}
     </>
+  );
+  if (kinds.length === 0) return <Screen>{story}</Screen>;
+  return (
+    <ResponseForm issue={issue} kinds={kinds}>
+      {story}
+    </ResponseForm>
   );
 }
 
 export function IssueScreen({ issueId }: { issueId: string }) {
   const query = useIssue(issueId);
-  return (
-    <Screen>
-      <QueryState query={query}>{(issue) => <IssueDetail key={issue.id} issue={issue} />}</QueryState>
-    </Screen>
-  );
+  return <QueryState query={query}>{(issue) => <IssueDetail key={issue.id} issue={issue} />}</QueryState>;
 }

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Button, Card, FormText, QueryState, submitterOf, useSchemaForm } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, Card, FormText, QueryState, Screen, submitterOf, useSchemaForm } from '@/components/ui';
 import { FormFailure } from '@/components/ui/form/FormFailure';
 import { responseInput, type ResponseKind } from '@/domain/schemas/issue';
 import { useKeptDraft } from '@/hooks/issues/useKeptDraft';
@@ -16,8 +17,11 @@ const responseFields = responseInput.pick({ text: true });
 interface Props {
   issue: IssueView;
   kinds: ResponseKind[];
+  /** What stands above the form. */
+  children: ReactNode;
 }
 
+/** A screen that ends in the response form, with its buttons always in view. */
 export function ResponseForm(props: Props) {
   const draftKey = responseDraftKey(props.issue.id);
   const query = useDraft(draftKey, props.issue.unitId);
@@ -28,7 +32,13 @@ export function ResponseForm(props: Props) {
   );
 }
 
-function DraftedResponse({ issue, kinds, draftKey, draft }: Props & { draftKey: string; draft: Draft }) {
+function DraftedResponse({
+  issue,
+  kinds,
+  children,
+  draftKey,
+  draft,
+}: Props & { draftKey: string; draft: Draft }) {
   const work = useWork();
   const form = useSchemaForm(responseFields, { text: '', ...draft.fields });
   const { errors } = useFormState({ control: form.control });
@@ -41,30 +51,47 @@ function DraftedResponse({ issue, kinds, draftKey, draft }: Props & { draftKey: 
     submitterOf(form, async (fields) => {
       const text = fields.text.trim();
       if (kind === 'comment' && text === '' && draft.evidence.length === 0) {
-        return form.setError('text', { message: 'Write a response, or add evidence.' });
+        form.setError('text', { message: 'Write a response, or add evidence.' });
+        // Focus scrolls to the field, which a long timeline pushes out of view.
+        return form.setFocus('text');
       }
       await work.respondToIssue({ id, issueId: issue.id, kind, text });
       form.reset({ text: '' });
     });
 
+  const buttonFor = (kind: ResponseKind, isMain = false) => (
+    <Button
+      key={kind}
+      variant={isMain ? 'primary' : 'secondary'}
+      label={responseWords[kind].action}
+      className="grow"
+      onPress={respond(kind)}
+    />
+  );
+  // Reopening stays out of the footer, where the second half of a double tap on Close would land on it.
+  const footerKinds = kinds.filter((kind) => kind !== 'reopened');
+
   return (
-    <Card className="gap-3">
-      <FormText control={form.control} name="text" label="Your response" multiline />
-      <DraftAttachments
-        target={{ auditId: issue.auditId, unitId: issue.unitId, draftKey }}
-        draft={draft}
-        isKept={isKept}
-      />
-      {errors.root && <FormFailure errors={errors} />}
-      {kinds.map((kind, index) => (
-        <Button
-          key={kind}
-          variant={index === Math.min(1, kinds.length - 1) ? 'primary' : 'secondary'}
-          icon={responseWords[kind].icon}
-          label={responseWords[kind].action}
-          onPress={respond(kind)}
+    <Screen
+      footer={
+        <>
+          <FormFailure errors={errors} />
+          <View className="flex-row flex-wrap gap-2">
+            {footerKinds.map((kind) => buttonFor(kind, kind === footerKinds.at(-1)))}
+          </View>
+        </>
+      }
+    >
+      {children}
+      <Card className="gap-3">
+        <FormText control={form.control} name="text" label="Your response" multiline />
+        <DraftAttachments
+          target={{ auditId: issue.auditId, unitId: issue.unitId, draftKey }}
+          draft={draft}
+          isKept={isKept}
         />
-      ))}
-    </Card>
+        {kinds.includes('reopened') && buttonFor('reopened')}
+      </Card>
+    </Screen>
   );
 }

@@ -57,6 +57,7 @@ test('offline, a draft and its photo survive a restart, and arrive as an issue o
   await typeInto('Title', 'Exit blocked');
   await typeInto('Description', 'Boxes in the way');
   await choose('Risk grade', 'Critical');
+  await choose('Owner', 'Leave to a lead');
   await pickDate('Due date', here.world.day(3));
   await tap('Add evidence');
   await tap('Take photo');
@@ -74,6 +75,7 @@ test('offline, a draft and its photo survive a restart, and arrive as an issue o
     title: 'Exit blocked',
     description: 'Boxes in the way',
     riskGrade: 'critical',
+    ownerId: null,
     dueDate: here.world.day(3),
   };
   await waitFor(async () =>

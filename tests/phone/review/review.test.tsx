@@ -134,3 +134,10 @@ test('a rejected assignment and a complied issue await the lead too', async () =
   await tap(/Needs reassignment/);
   await waitFor(() => expect(currentPath()).toBe(`/audit/${audit.id}`));
 });
+
+test('an auditor who follows a link to a review gets the report', async () => {
+  const audit = await submitted(here.world, {}, ['yes', 'yes']);
+  await openAs(here, 'auditor-a', `/review/${audit.id}`);
+  expect(await screen.findByRole('button', { name: 'Share PDF' })).toBeVisible();
+  expect(currentPath()).toBe(`/report/${audit.id}`);
+});
