@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { dateIn } from '@/domain/dates';
 import { session } from '@/services/session';
@@ -18,8 +19,11 @@ export function useSignedIn(): SignedIn {
   return signedIn;
 }
 
+const MINUTE_MS = 60_000;
+const dateInMinute = lruMemoize((timeZone: string, minute: number) => dateIn(timeZone, minute * MINUTE_MS));
+
 /** Today's date where the organisation is. It is looked at again with every change of state. */
 export const useToday = (): string =>
   useAppSelector(({ session: { signedIn } }) =>
-    dateIn(signedIn?.organisation?.timeZone ?? 'UTC', session.now()),
+    dateInMinute(signedIn?.organisation?.timeZone ?? 'UTC', Math.floor(session.now() / MINUTE_MS)),
   );

@@ -39,7 +39,11 @@ export function useSaveAnswer(auditId: string, questionId: string) {
     const change = earlier?.canRetry ? { ...earlier.change, ...latest } : latest;
     try {
       await work.saveAnswer(auditId, questionId, change);
-      if (store.getState().saveFailures[key]) store.dispatch(saveEnded({ key }));
+      // A change that failed while this one was waiting its turn is not in it, and stays on show.
+      const failure = store.getState().saveFailures[key];
+      const isMadeGood =
+        failure === earlier || Object.keys(failure?.change ?? {}).every((field) => field in change);
+      if (failure && isMadeGood) store.dispatch(saveEnded({ key }));
     } catch (error) {
       const failure = { message: failureOf(error).message, change, canRetry: !(error instanceof Problem) };
       store.dispatch(saveEnded({ key, failure }));
