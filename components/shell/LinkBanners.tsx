@@ -6,11 +6,12 @@ import { useHasExpired, useIsOffline, useLink } from '@/hooks/useSync';
 
 const NOTICE_SHOWN_MS = 8_000;
 
-function FailureBanner({ isSigningIn }: { isSigningIn: boolean }) {
+export function FailureBanner({ isSigningIn, isInRunner }: { isSigningIn: boolean; isInRunner: boolean }) {
   const { failure } = useLink();
   const isOffline = useIsOffline();
   const hasExpired = useHasExpired();
-  if (!failure) return null;
+  // A signal that comes and goes would move the answers under the thumb. The bar's icon shows it there.
+  if (!failure || (isInRunner && !hasExpired)) return null;
   if (isOffline) {
     return (
       <Banner
@@ -33,7 +34,7 @@ function FailureBanner({ isSigningIn }: { isSigningIn: boolean }) {
 }
 
 /** It passes by itself, since the notice stays listed until it is read. */
-function IncomingNotice() {
+export function IncomingNotice() {
   const { notice, dismiss } = useIncomingNotice();
   useEffect(() => {
     if (!notice) return;
@@ -49,14 +50,5 @@ function IncomingNotice() {
       message={notice.text}
       action={{ label: 'Hide', onPress: dismiss }}
     />
-  );
-}
-
-export function LinkBanners({ isSigningIn }: { isSigningIn: boolean }) {
-  return (
-    <>
-      <FailureBanner isSigningIn={isSigningIn} />
-      <IncomingNotice />
-    </>
   );
 }

@@ -31,7 +31,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
             role="tab"
             aria-selected={isChosen}
             onPress={() => onChange(option.value)}
-            className="min-h-target shrink grow p-1 active:opacity-70"
+            className="min-h-target flex-1 p-1 active:opacity-70"
           >
             <View className={`grow justify-center rounded-lg px-2 py-1 ${isChosen ? 'bg-card' : ''}`}>
               <Text
