@@ -1,20 +1,10 @@
 import { View } from 'react-native';
-import { Banner, Card, Icon, Text, type IconName } from '@/components/ui';
+import { Banner, Card, Text } from '@/components/ui';
 import type { Audit } from '@/domain/schemas/audit';
 import type { Unit } from '@/domain/schemas/organisation';
 import { describeCoordinates, describeDates, describeDistance } from '@/domain/wording';
 import { AuditChips, auditTone } from './AuditChips';
-
-function Fact({ icon, text }: { icon: IconName; text: string }) {
-  return (
-    <View className="flex-row items-center gap-2">
-      <Icon name={icon} size={18} />
-      <Text variant="small" color="muted" className="flex-1" selectable>
-        {text}
-      </Text>
-    </View>
-  );
-}
+import { Fact } from './Fact';
 
 export function Summary({ audit, unit }: { audit: Audit; unit: Unit | undefined }) {
   return (

@@ -77,7 +77,7 @@ test('Offline run and sync', async () => {
   await auditor.sees('6 to send');
 
   await auditor.browser.restart();
-  await auditor.control(CARD).getByText(/^6 /).waitFor();
+  await auditor.control(CARD).getByText('6 pending').waitFor();
   await auditor.tap(CARD);
   await auditor.tap(/^Section 1/);
   await auditor.sees('5 of 5 answered');

@@ -58,6 +58,7 @@ export class User {
   back = () => this.tap('Back');
   openTab = (name: string) => this.tap(new RegExp(name), 'tab');
   refresh = () => this.tap('Refresh');
+  hasSentAll = () => this.control('Online, nothing pending').waitFor();
 
   async goOffline() {
     await this.browser.waitForOfflineShell();
