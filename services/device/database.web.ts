@@ -33,5 +33,8 @@ export async function openConnection(name: string): Promise<SqlConnection> {
     throw error;
   });
   await prepared;
-  return openDatabaseAsync(name);
+  const connection = await openDatabaseAsync(name);
+  // A browser has no shared memory, so SQLite can open a WAL database only on an exclusive connection.
+  await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  return connection;
 }
