@@ -38,30 +38,31 @@ export const submitSection = (
     const lock = lockFor(audit, sectionId, caller);
     if (lock) throw new Problem(lock);
 
-    const checklist = checklistOf(template);
-    checkGates(section.questions, {
-      answers: indexAnswers(await standingAnswers(db, checklist, { auditId, sectionId })),
-      evidence: await evidenceOfAudits(db, [auditId]),
-      issues: await db.selectFrom('issues').select('questionId').where('auditId', '=', auditId).execute(),
-    });
     const submission = {
       auditId,
       sectionId,
       submittedBy: caller.id,
       submittedAt: receivedTime(change, input.submittedAt),
     };
+    const isLast = allSectionsSubmitted({
+      ...audit,
+      sectionSubmissions: [...audit.sectionSubmissions, submission],
+    });
+    const checklist = checklistOf(template);
+    // The last section is followed by the score, which needs every answer.
+    const scope = isLast ? { auditId } : { auditId, sectionId };
+    const answers = indexAnswers(await standingAnswers(db, checklist, scope));
+    checkGates(section.questions, {
+      answers,
+      evidence: await evidenceOfAudits(db, [auditId]),
+      issues: await db.selectFrom('issues').select('questionId').where('auditId', '=', auditId).execute(),
+    });
     await db
       .insertInto('sectionSubmissions')
       .values({ ...submission, revision })
       .execute();
 
-    const isLast = allSectionsSubmitted({
-      ...audit,
-      sectionSubmissions: [...audit.sectionSubmissions, submission],
-    });
-    const result = isLast
-      ? scoreOf(checklist.questions, indexAnswers(await standingAnswers(db, checklist, { auditId })), audit)
-      : undefined;
+    const result = isLast ? scoreOf(checklist.questions, answers, audit) : undefined;
     const outcome = result ? ` Result: ${describeScore(result)}.` : '';
     await log(change, 'section_submitted', `Submitted the section “${section.title}”.${outcome}`, auditId);
     return settleAudit(change, auditId, result);
