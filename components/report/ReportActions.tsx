@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, errorMessage, Text } from '@/components/ui';
+import { useAttempt } from '@/components/detail/useAttempt';
+import { Banner, Button, Text } from '@/components/ui';
 import { useSharePdf } from '@/hooks/report/useSharePdf';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useIsOffline, usePendingCount } from '@/hooks/useSync';
@@ -21,11 +21,7 @@ export function ReportActions({ view }: { view: HeldAudit }) {
   const sharePdf = useSharePdf();
   const isOffline = useIsOffline();
   const hasUnsentWork = usePendingCount(view.audit.id) > 0;
-  const [failure, setFailure] = useState<string>();
-  const attempt = (action: () => Promise<void>) => () => {
-    setFailure(undefined);
-    return action().catch((error: unknown) => setFailure(errorMessage(error)));
-  };
+  const { failure, attempt } = useAttempt();
 
   return (
     <>
