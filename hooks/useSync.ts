@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { session } from '@/services/session';
 import { useAppSelector, useFocusedSelector } from './useStore';
 
@@ -14,6 +15,16 @@ async function syncNow(): Promise<void> {
 
 /** Resolves once answers have gone and news has come. Files follow on their own. */
 export const useSyncNow = () => syncNow;
+
+/** A list's props for pulling it down to sync. */
+export function usePullToSync() {
+  const [refreshing, setRefreshing] = useState(false);
+  function onRefresh() {
+    setRefreshing(true);
+    void syncNow().then(() => setRefreshing(false));
+  }
+  return { refreshing, onRefresh };
+}
 
 export const useQueue = () => useAppSelector((state) => state.queue);
 

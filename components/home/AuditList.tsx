@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ErrorState, Loading, SectionHeading } from '@/components/ui';
 import { useToday } from '@/hooks/useSession';
@@ -38,15 +38,8 @@ const renderRow = ({ item }: { item: Row }) => (
 
 export function AuditList({ listings, isNewestFirst = false, whenEmpty, onEndReached }: Props) {
   const today = useToday();
-  const syncNow = useSyncNow();
-  const [isRefreshing, setRefreshing] = useState(false);
+  const pullToSync = usePullToSync();
   const rows = useMemo(() => rowsByDay(listings, today, isNewestFirst), [listings, today, isNewestFirst]);
-
-  async function refresh() {
-    setRefreshing(true);
-    await syncNow();
-    setRefreshing(false);
-  }
 
   return (
     <FlashList
@@ -55,8 +48,7 @@ export function AuditList({ listings, isNewestFirst = false, whenEmpty, onEndRea
       keyExtractor={(row) => (typeof row === 'string' ? row : row.audit.id)}
       getItemType={(row) => typeof row}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      {...pullToSync}
       onEndReached={onEndReached}
       ListEmptyComponent={<Emptiness>{whenEmpty}</Emptiness>}
       ListFooterComponent={<View className="h-24" />}

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSyncNow } from '@/hooks/useSync';
+import { usePullToSync } from '@/hooks/useSync';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -15,14 +15,7 @@ interface Props<Item> {
 
 /** Any number of cards, for a screen that does not scroll by itself. Pulling it down syncs. */
 export function CardList<Item>({ items, keyOf, kindOf, cardOf, header, empty }: Props<Item>) {
-  const syncNow = useSyncNow();
-  const [isRefreshing, setRefreshing] = useState(false);
-  async function refresh() {
-    setRefreshing(true);
-    await syncNow();
-    setRefreshing(false);
-  }
-
+  const pullToSync = usePullToSync();
   return (
     <FlashList
       tabIndex={0}
@@ -31,8 +24,7 @@ export function CardList<Item>({ items, keyOf, kindOf, cardOf, header, empty }: 
       getItemType={kindOf}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      {...pullToSync}
       renderItem={({ item }) => <View className="px-4 py-1.5">{cardOf(item)}</View>}
       ListHeaderComponent={header ? <View className="gap-3 px-4 pb-1.5 pt-4">{header}</View> : undefined}
       ListEmptyComponent={empty}
