@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
-import { CardList } from '@/components/issues/CardList';
+import { CardList } from '@/components/shell/CardList';
 import {
   Banner,
   Card,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CardList } from './CardList';
+import { CardList } from '@/components/shell/CardList';
 import {
   EmptyState,
   FilterChips,

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { issueRow } from '@/components/issues/IssueCard';
-import { CardList } from '@/components/issues/CardList';
+import { CardList } from '@/components/shell/CardList';
 import { headed, mixedRows, type Row } from '@/components/issues/rows';
 import { Card, ProgressBar, Screen, Text } from '@/components/ui';
 import type { Score } from '@/domain/scoring';

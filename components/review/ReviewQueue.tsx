@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { issueRow } from '@/components/issues/IssueCard';
-import { CardList } from '@/components/issues/CardList';
+import { CardList } from '@/components/shell/CardList';
 import { headed, mixedRows, type Row } from '@/components/issues/rows';
 import { describeChecklist, resultTone } from '@/components/report/result';
 import { Card, Chip, EmptyState, QueryState, Screen, Text } from '@/components/ui';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { CardList } from '@/components/issues/CardList';
+import { CardList } from '@/components/shell/CardList';
 import { mixedRows } from '@/components/issues/rows';
 import type { HeldAudit } from '@/components/report/result';
 import { ResultCard } from '@/components/report/ResultCard';
