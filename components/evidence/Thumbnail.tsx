@@ -25,7 +25,7 @@ export function Thumbnail({ item, name, onOpen, onDelete }: Props) {
   const marks = [uploadMarkOf(item, useUploadProgress(item.id)), ...warningsOf(item)];
   const length = item.durationS === null ? undefined : describeSeconds(item.durationS);
   return (
-    <View className="w-[7.25rem]">
+    <View className="w-[6.25rem]">
       <Pressable
         role="button"
         aria-label={[`Open ${name}`, length, ...marks.map(({ label }) => label)].filter(Boolean).join(', ')}

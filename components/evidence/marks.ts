@@ -14,7 +14,7 @@ export function uploadMarkOf({ uploadState, localPath }: EvidenceView, progress:
     return { label: 'Upload failed', tone: 'danger', icon: 'alert-circle-outline' };
   if (!localPath) return { label: 'Not received yet', tone: 'warning', icon: 'hourglass-outline' };
   if (progress === undefined) return { label: 'To upload', tone: 'warning', icon: 'time-outline' };
-  return { label: `Sending ${Math.floor(100 * progress)}%`, tone: 'info', icon: 'cloud-upload-outline' };
+  return { label: `${Math.floor(100 * progress)}% sent`, tone: 'info', icon: 'cloud-upload-outline' };
 }
 
 export function warningsOf({ site, mocked, late }: EvidenceView): Mark[] {

@@ -19,14 +19,15 @@ export const gps: Gps = {
     };
     const begin = () => {
       watchId = navigator.geolocation.watchPosition(
-        ({ coords, timestamp }) => {
+        ({ coords }) => {
           clearTimeout(quiet);
           quiet = setTimeout(() => {
             end();
             begin();
           }, QUIET_MS);
           const { latitude: lat, longitude: lng, accuracy: accuracyM } = coords;
-          onFix({ lat, lng, accuracyM, fixedAt: timestamp, mocked: false });
+          // With no age allowed this is the present position, though it may be dated when it last changed.
+          onFix({ lat, lng, accuracyM, fixedAt: Date.now(), mocked: false });
         },
         // After any other error the browser keeps looking by itself.
         (error) => error.code === error.PERMISSION_DENIED && onFailure(),

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { LIVE_FIX_MS } from '@/domain/location';
 import { accessibilityViolations, Browser, type BrowserOptions } from '../support/browser';
 import { spawnServer, type TestServer } from '../support/server';
 import { createWorld, type World } from '../support/world';
@@ -36,6 +37,15 @@ async function record(page: Page, kind: 'Video' | 'Audio', twoSecondsIn: RegExp)
   await shown(page, `${kind} saved`);
 }
 
+/** Ends this test's own Chromium with no chance to write anything more. */
+async function kill({ context }: Browser) {
+  const session = await context.browser()!.newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  const closed = context.waitForEvent('close');
+  process.kill(processInfo.find(({ type }) => type === 'browser')!.id, 'SIGKILL');
+  await closed;
+}
+
 /** Opens the photo, then plays the video and the audio after it. */
 async function viewAll(page: Page) {
   const viewer = page.getByRole('dialog');
@@ -60,13 +70,16 @@ async function viewAll(page: Page) {
   await viewer.getByRole('button', { name: 'Close' }).click();
 }
 
-test('a photo, a video and audio captured offline survive a restart, upload, and play for the lead', async () => {
+test('a photo, a video and audio captured offline survive a killed browser, upload, and play for the lead', async () => {
   const world = await createWorld(server);
   const audit = await world.started({ template: [[{}]] });
   const runner = `/audit/${audit.id}/run`;
   const auditor = await open(world, 'auditor-a', runner);
   await shown(auditor.page, 'GPS ±8 m');
   await auditor.setOffline(true);
+  // Chromium writes cookies late. Quitting once puts the sign-in on disk, so that the kill tries the files alone.
+  await auditor.restart(runner);
+  await shown(auditor.page, 'GPS ±8 m');
 
   await button(auditor.page, 'Add evidence').click();
   await button(auditor.page, 'Take photo').click();
@@ -75,6 +88,7 @@ test('a photo, a video and audio captured offline survive a restart, upload, and
   await record(auditor.page, 'Audio', /Recording · 4:5[0-8] left/);
   expect(await accessibilityViolations(auditor.page)).toEqual([]);
 
+  await kill(auditor);
   await auditor.restart(runner);
   await button(auditor.page, /^Open audio 3, .*To upload/).waitFor();
   await viewAll(auditor.page);
@@ -118,4 +132,13 @@ test('a browser that refuses the camera, the microphone and the position says ho
   await shown(page, /Microphone access is denied/);
   expect(await button(page, 'Record audio').isDisabled()).toBe(true);
   expect(await accessibilityViolations(page)).toEqual([]);
+});
+
+test('a browser that does not move keeps a live fix', async () => {
+  const world = await createWorld(server);
+  const audit = await world.started({ template: [[{}]] });
+  const { page } = await open(world, 'auditor-a', `/audit/${audit.id}/run`);
+  await shown(page, 'GPS ±8 m');
+  await page.waitForTimeout(LIVE_FIX_MS + 6000);
+  expect(await page.getByText('GPS ±8 m').isVisible()).toBe(true);
 });

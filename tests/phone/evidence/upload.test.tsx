@@ -57,7 +57,7 @@ test('when the link drops during photo 4 of 6, three are pending and three recei
 test("killed during an upload, the app resumes by itself from the server's offset", async () => {
   const video = randomBytes(3 * MB);
   const saved = await stallVideo(video);
-  await screen.findByLabelText(/^Open video 1, .*Sending \d+%/);
+  await screen.findByLabelText(/^Open video 1, .*\d+% sent/);
   killApp();
   field.link.holdFilesAfter = Infinity;
   const [offset, sentBefore] = [await offsetOf(saved), field.link.bytesSent];
