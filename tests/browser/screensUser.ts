@@ -50,7 +50,6 @@ export class User {
   question = (number: number) => this.page.getByTestId(`question-${number}`).filter({ visible: true });
 
   sees = (text: Name) => this.text(text).first().waitFor();
-  noLongerSees = (text: Name) => this.text(text).first().waitFor({ state: 'hidden' });
   /** Of several, the last, which is a dialog's. */
   tap = (name: Name, role?: Role) => this.control(name, role).last().click();
   fill = (label: string, text: string) => this.labelled(label).fill(text);
