@@ -2,5 +2,9 @@ import { AdminHome } from '@/components/admin/AdminHome';
 import { OfficePage } from '@/components/admin/OfficePage';
 
 export default function AdminRoute() {
-  return <OfficePage title="Admin"><AdminHome /></OfficePage>;
+  return (
+    <OfficePage title="Admin">
+      <AdminHome />
+    </OfficePage>
+  );
 }

@@ -18,7 +18,7 @@ export function FailureBanner({ isSigningIn, isInRunner }: { isSigningIn: boolea
         flush
         tone="warning"
         icon="cloud-offline-outline"
-        message="You are offline. Your work is saved here."
+        message="You are offline. Audit work is saved here."
       />
     );
   }
