@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ErrorState, Loading, SectionHeading } from '@/components/ui';
 import { useToday } from '@/hooks/useSession';
-import { useLink, useSyncNow } from '@/hooks/useSync';
+import { useLink, usePullToSync, useSyncNow } from '@/hooks/useSync';
 import type { AuditListing } from '@/services/work/views';
 import { AuditCard } from './AuditCard';
 import { rowsByDay, type Row } from './rows';
