@@ -2,25 +2,15 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AuditChips, auditTone } from '@/components/detail/AuditChips';
+import { Fact } from '@/components/detail/Fact';
 import { LocationDeniedBanner } from '@/components/location/LocationDeniedBanner';
-import { Card, Chip, Icon, Text, type IconName } from '@/components/ui';
+import { Card, Chip, Text } from '@/components/ui';
 import { assignmentOf } from '@/domain/access';
 import { isPast } from '@/domain/status';
 import { counted, describeDates, describeScore } from '@/domain/wording';
 import { useSignedIn } from '@/hooks/useSession';
 import { usePendingCount } from '@/hooks/useSync';
 import type { AuditListing } from '@/services/work/views';
-
-function Fact({ icon, text }: { icon: IconName; text: string }) {
-  return (
-    <View className="max-w-full flex-row items-center gap-1.5">
-      <Icon name={icon} size={16} />
-      <Text variant="small" color="muted" className="shrink">
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 export const AuditCard = memo(function AuditCard({ audit, unitName, readyOffline }: AuditListing) {
   const pending = usePendingCount(audit.id);
