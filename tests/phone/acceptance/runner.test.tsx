@@ -1,19 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { worldPerTest } from '../admin/session';
 import { palette } from '@/constants/palette';
 import { UNIT_PLACE } from '../../support/worldMember';
 import { hardware } from '../fakes';
-import {
-  addPhoto,
-  answer,
-  continueFromHome,
-  inRunner,
-  question,
-  submitSection,
-  withWorld,
-} from '../runner/fieldwork';
+import { addPhoto, answer, continueFromHome, inRunner, question, submitSection } from '../runner/fieldwork';
 import { goBack, restartApp, setAirplaneMode, tap } from '../setup';
 
-const given = withWorld();
+const given = worldPerTest();
 
 test('offline run and sync: five answers and a photo survive a restart, then reach the server', async () => {
   const { world } = given;

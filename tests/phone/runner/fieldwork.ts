@@ -1,19 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { spawnServer } from '../../support/server';
-import { createWorld, type Plan, type World } from '../../support/world';
+import type { Plan, World } from '../../support/world';
 import { UNIT_PLACE } from '../../support/worldMember';
 import { hardware } from '../fakes';
 import { tap } from '../setup';
 import { signIn } from '../signIn';
-
-/** A real server for the file, and a new organisation for each test. */
-export function withWorld() {
-  const given = {} as { server: Awaited<ReturnType<typeof spawnServer>>; world: World };
-  beforeAll(async () => void (given.server = await spawnServer()));
-  afterAll(() => given.server.stop());
-  beforeEach(async () => void (given.world = await createWorld(given.server)));
-  return given;
-}
 
 export async function continueFromHome(world: World) {
   await tap(new RegExp(world.unit.name));

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { worldPerTest } from '../admin/session';
 import { setAirplaneMode } from '../setup';
-import { answer, inRunner, question, withWorld } from './fieldwork';
+import { answer, inRunner, question } from './fieldwork';
 
 // Whatever draws words does so through Text, so its renders show what was drawn again.
 const mockDrawn: string[] = [];
@@ -14,7 +15,7 @@ jest.mock('@/components/ui/Text', () => {
   };
 });
 
-const given = withWorld();
+const given = worldPerTest();
 const longSection = Array.from({ length: 2_000 }, (_, at) => (at === 2 ? { type: 'text' as const } : {}));
 
 test('in a 2,000-question section a tap redraws its own row and the progress line, and nothing else', async () => {

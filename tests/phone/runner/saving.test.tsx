@@ -1,17 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { worldPerTest } from '../admin/session';
 import { palette } from '@/constants/palette';
 import { phone, restartApp, setAirplaneMode, setAppState, sqlite, tap, network } from '../setup';
-import {
-  answer,
-  continueFromHome,
-  inRunner,
-  openSummary,
-  question,
-  submitSection,
-  withWorld,
-} from './fieldwork';
+import { answer, continueFromHome, inRunner, openSummary, question, submitSection } from './fieldwork';
 
-const given = withWorld();
+const given = worldPerTest();
 const REMARK = 'The extinguisher by the back door is out of date.';
 
 /** One keystroke after another, each added to what the field shows, with no wait for a save. */

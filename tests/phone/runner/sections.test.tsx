@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { worldPerTest } from '../admin/session';
 import { setAirplaneMode, tap, typeInto } from '../setup';
-import { answer, inRunner, question, submitSection, withWorld } from './fieldwork';
+import { answer, inRunner, question, submitSection } from './fieldwork';
 
-const given = withWorld();
+const given = worldPerTest();
 
 test('search and filters narrow a section, and an answered row stays under the thumb', async () => {
   await inRunner(given.world, {
