@@ -89,7 +89,7 @@ test('a losing edit is kept only if it says something else', () => {
 
 test.each([
   ['yesno', ['yes', 'no', 'na'], ['', 'Yes', 'yes\n', '1']],
-  ['rating', ['1', '5', 'na'], ['', '0', '6', '2.5', '11']],
+  ['rating', ['1', '5'], ['', 'na', '0', '6', '2.5', '11']],
   ['number', ['0', '-3.5'], ['', '3,5', '1e3', '.5']],
 ] as const)('a %s question takes only its own values', (type, valid, invalid) => {
   expect([...valid, ...invalid].filter((value) => isValidValue(type, value))).toEqual(valid);
