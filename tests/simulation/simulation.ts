@@ -166,8 +166,11 @@ class Run {
       if (device.sync.state.failure?.code === 'expired') {
         await this.whileServing(device.signIn(this.scene.login, user.username));
       }
-      const { total, failed } = await device.queue();
-      if (total > failed) await this.whileServing(device.syncAll());
+      // Twice, since a refused deletion frees its record only in the next round, and the file after that.
+      for (let round = 0; round < 2; round += 1) {
+        const { total, failed } = await device.queue();
+        if (total > failed) await this.whileServing(device.syncAll());
+      }
     }
   }
 
