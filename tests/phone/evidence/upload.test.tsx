@@ -42,7 +42,7 @@ test('when the link drops during photo 4 of 6, three are pending and three recei
   };
   setAirplaneMode(false);
   await waitFor(() => expect(network.isInAirplaneMode).toBe(true));
-  await waitFor(() => expect(screen.getAllByLabelText(/^Open photo \d, To upload/)).toHaveLength(3));
+  await waitFor(() => expect(screen.getAllByLabelText(/^Open photo \d, To upload/).length).toBe(3));
   expect(await screen.findByLabelText(/\b3 pending upload/)).toBeVisible();
   expect((await field.records()).map(({ uploadState }) => uploadState).sort()).toEqual([
     ...Array(3).fill('done'),
@@ -51,7 +51,7 @@ test('when the link drops during photo 4 of 6, three are pending and three recei
 
   setAirplaneMode(false);
   await field.received(6);
-  await waitFor(() => expect(screen.getAllByLabelText(/^Open photo \d, Received/)).toHaveLength(6));
+  await waitFor(() => expect(screen.getAllByLabelText(/^Open photo \d, Received/).length).toBe(6));
 });
 
 test("killed during an upload, the app resumes by itself from the server's offset", async () => {

@@ -12,9 +12,9 @@ test('search and filters narrow a section, and an answered row stays under the t
   await answer(1, 'Yes');
   await tap('Search and filter');
   await typeInto('Search questions', 'FIRE');
-  await waitFor(() => expect(screen.queryByText(/Till/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Till/)).not.toBeOnTheScreen());
   await tap('Unanswered', 'radio');
-  await waitFor(() => expect(screen.queryByText(/Fire exit/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Fire exit/)).not.toBeOnTheScreen());
 
   await answer(3, 'No');
   expect(screen.getByText('3. Fire log')).toBeOnTheScreen();

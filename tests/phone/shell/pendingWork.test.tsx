@@ -131,7 +131,7 @@ test('a refused item shows its reason, and is sent by Retry or discarded after a
   await own(world.auditorB);
   setAirplaneMode(false);
   goTo('/pending-uploads');
-  await waitFor(() => expect(screen.getAllByText(/assigned to another auditor/)).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText(/assigned to another auditor/).length).toBe(2));
 
   await tap(/^Discard .*Question 1\.2/);
   await tap('Discard for good');
