@@ -49,32 +49,30 @@ export function packAnswer(answer: Answer, position: number): string {
   return JSON.stringify(line);
 }
 
-const linesOf = (packed: string) => (packed === '' ? [] : packed.split('\n'));
+export const linesOf = (packed: string): string[] => (packed === '' ? [] : packed.split('\n'));
 
-export function unpackAnswers(packed: string, questions: readonly Question[]): Answer[] {
-  return linesOf(packed).map((json) => {
-    const [position, value, answeredBy, answeredAt, locationSource, site, ...rest] = JSON.parse(json) as Line;
-    const [lat, lng, accuracyM, fixAgeMs, distanceM, remark, issueDismissed, mocked, history] = rest;
-    const question = questions[position];
-    if (!question) throw new RangeError(`The checklist has no question at position ${position}.`);
-    return {
-      questionId: question.id,
-      value,
-      remark: remark ?? null,
-      issueDismissed: issueDismissed ?? false,
-      answeredBy,
-      answeredAt: isoTime(answeredAt),
-      locationSource,
-      lat: lat ?? null,
-      lng: lng ?? null,
-      accuracyM: accuracyM ?? null,
-      fixedAt: fixAgeMs == null ? null : isoTime(answeredAt - fixAgeMs),
-      mocked: mocked ?? false,
-      site,
-      distanceM: distanceM ?? null,
-      history: history ?? [],
-    };
-  });
+export function unpackAnswer(line: string, questions: readonly Question[]): Answer {
+  const [position, value, answeredBy, answeredAt, locationSource, site, ...rest] = JSON.parse(line) as Line;
+  const [lat, lng, accuracyM, fixAgeMs, distanceM, remark, issueDismissed, mocked, history] = rest;
+  const question = questions[position];
+  if (!question) throw new RangeError(`The checklist has no question at position ${position}.`);
+  return {
+    questionId: question.id,
+    value,
+    remark: remark ?? null,
+    issueDismissed: issueDismissed ?? false,
+    answeredBy,
+    answeredAt: isoTime(answeredAt),
+    locationSource,
+    lat: lat ?? null,
+    lng: lng ?? null,
+    accuracyM: accuracyM ?? null,
+    fixedAt: fixAgeMs == null ? null : isoTime(answeredAt - fixAgeMs),
+    mocked: mocked ?? false,
+    site,
+    distanceM: distanceM ?? null,
+    history: history ?? [],
+  };
 }
 
 export function mergePacked(held: string, changed: string): string {

@@ -3,21 +3,27 @@ import { describeProblem } from '@/domain/problems';
 import type { IssueStatus } from '@/domain/schemas/issue';
 import { localApi } from '@/store/localApi';
 import { noticeShown } from '@/store/sync';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { useAppDispatch, useAppSelector, useFocusedSelector } from './useStore';
 
 const GONE = { message: describeProblem('not_found') };
 
-export const useUpcomingAudits = () => localApi.useUpcomingQuery(undefined);
-export const usePastAudits = (limit: number) => localApi.usePastQuery(limit);
-export const useAuditsAwaitingReview = () => localApi.useAwaitingReviewQuery(undefined);
-export const useIssues = (statuses: readonly IssueStatus[]) => localApi.useIssuesQuery(statuses);
-export const useLocalUnits = () => localApi.useUnitsQuery(undefined);
+const useLatest = <Argument>(argument: Argument) => ({
+  version: useFocusedSelector((state) => state.sync.dataVersion),
+  argument,
+});
+
+export const useUpcomingAudits = () => localApi.useUpcomingQuery(useLatest(undefined));
+export const usePastAudits = (limit: number) => localApi.usePastQuery(useLatest(limit));
+export const useAuditsAwaitingReview = () => localApi.useAwaitingReviewQuery(useLatest(undefined));
+export const useIssues = (statuses: readonly IssueStatus[]) => localApi.useIssuesQuery(useLatest(statuses));
 export const useNotices = () => localApi.useNoticesQuery(undefined);
 export const useDraft = (draftKey: string, unitId: string) => localApi.useDraftQuery({ draftKey, unitId });
 
-// Runner rows show names, and must not be drawn again each time the list is merely read again.
+// Rows show names, and must not be drawn again each time a list is merely read again.
 export const usePeople = () =>
-  localApi.usePeopleQuery(undefined, { selectFromResult: ({ data, error }) => ({ data, error }) });
+  localApi.usePeopleQuery(undefined, { selectFromResult: ({ data }) => ({ data }) });
+export const useLocalUnits = () =>
+  localApi.useUnitsQuery(undefined, { selectFromResult: ({ data }) => ({ data }) });
 
 export function useIssue(id: string) {
   const { currentData, error, refetch } = localApi.useIssueQuery(id);

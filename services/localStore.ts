@@ -4,7 +4,7 @@ import type { Database, Sql } from './db/database';
 import { readSettings, writeSettings } from './db/settings';
 import { Channel } from './events';
 import type { Clock, Unsubscribe } from './ports';
-import { buildAuditView } from './work/auditView';
+import { auditReader, type AuditReader } from './work/auditView';
 import type { AnswerView, AuditView } from './work/views';
 
 export interface Settings {
@@ -26,10 +26,17 @@ export type LocalChange =
   | { type: 'view'; auditId: string; view: AuditView | null }
   | { type: 'data' };
 
+interface Watched {
+  watchers: number;
+  read: AuditReader;
+  view?: AuditView | null;
+}
+
 /** One user's database, with the audits that are on screen kept ready in memory. */
 export class LocalStore {
   readonly changes = new Channel<LocalChange>();
-  private readonly watched = new Map<string, { watchers: number; view?: AuditView | null }>();
+  private readonly watched = new Map<string, Watched>();
+  private lastAside: Promise<unknown> = Promise.resolve();
 
   private constructor(
     private readonly database: Database,
@@ -53,6 +60,13 @@ export class LocalStore {
   /** A turn on the database that announces nothing: for reads, and for writes that announce themselves. */
   use<Result>(job: (sql: Sql) => Promise<Result>): Promise<Result> {
     return this.database.use(job);
+  }
+
+  /** A read for a list or a count. They join the queue one at a time, so a tap waits behind at most one. */
+  readAside<Result>(job: (sql: Sql) => Promise<Result>): Promise<Result> {
+    const turn = this.lastAside.then(() => this.use(job));
+    this.lastAside = turn.catch(() => undefined);
+    return turn;
   }
 
   /** One transaction, after which the open audits and the lists are told. */
@@ -81,7 +95,7 @@ export class LocalStore {
 
   /** Publishes an audit's view now and whenever it changes. */
   watch(auditId: string, onError: (error: unknown) => void): Unsubscribe {
-    const entry = this.watched.get(auditId) ?? { watchers: 0 };
+    const entry = this.watched.get(auditId) ?? { watchers: 0, read: auditReader(auditId) };
     this.watched.set(auditId, entry);
     entry.watchers += 1;
     if (entry.view === undefined) this.use((sql) => this.rebuild(sql, auditId)).catch(onError);
@@ -92,7 +106,7 @@ export class LocalStore {
   }
 
   async viewOf(sql: Sql, auditId: string): Promise<AuditView> {
-    const view = this.watched.get(auditId)?.view ?? (await buildAuditView(sql, auditId, this.settings.me));
+    const view = this.watched.get(auditId)?.view ?? (await auditReader(auditId)(sql, this.settings.me));
     if (!view) throw new Problem('not_found');
     return view;
   }
@@ -116,7 +130,7 @@ export class LocalStore {
   private async rebuild(sql: Sql, auditId: string): Promise<void> {
     const entry = this.watched.get(auditId);
     if (!entry) return;
-    const view = await buildAuditView(sql, auditId, this.settings.me, entry.view?.template);
+    const view = await entry.read(sql, this.settings.me);
     entry.view = view && { ...view, answers: { ...view.answers } };
     this.changes.publish({ type: 'view', auditId, view });
   }

@@ -9,7 +9,7 @@ import { answerSaved, auditShown } from './openAudits';
 import { persistFor } from './persistence';
 import { queueRead } from './queue';
 import { sessionOpened } from './session';
-import { linkChanged, noticeShown, uploadMoved } from './sync';
+import { dataChanged, linkChanged, noticeShown, uploadMoved } from './sync';
 
 // Long enough that counting the queue is never part of a tap's frame.
 const RECOUNT_AFTER_TAP_MS = 250;
@@ -28,7 +28,7 @@ export async function connectWorkspace(
   async function recount(): Promise<void> {
     clearTimeout(recountTimer);
     recountTimer = undefined;
-    const queue = await local.use(readQueue).catch(() => null);
+    const queue = await local.readAside(readQueue).catch(() => null);
     if (queue && isConnected) dispatch(queueRead({ ...queue, atRisk: !isDurable && queue.total > 0 }));
   }
 
@@ -49,6 +49,7 @@ export async function connectWorkspace(
         dispatch(auditShown(change));
       } else {
         showIdentity();
+        dispatch(dataChanged());
         dispatch(localApi.util.invalidateTags(['data']));
         void recount();
       }

@@ -7,18 +7,24 @@ interface SyncState {
   /** The fraction sent of each file that is on its way. */
   uploads: Record<string, number | undefined>;
   incomingNotice: Notice | null;
+  /** Rises with each change to the database other than an answer. */
+  dataVersion: number;
 }
 
 const initialState: SyncState = {
   link: { syncing: false, failure: null, blockedBy: null, lastSyncAt: null },
   uploads: {},
   incomingNotice: null,
+  dataVersion: 0,
 };
 
 export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
+    dataChanged(state) {
+      state.dataVersion += 1;
+    },
     linkChanged(state, { payload }: PayloadAction<LinkState>) {
       state.link = payload;
     },
@@ -32,4 +38,4 @@ export const syncSlice = createSlice({
   },
 });
 
-export const { linkChanged, uploadMoved, noticeShown } = syncSlice.actions;
+export const { dataChanged, linkChanged, uploadMoved, noticeShown } = syncSlice.actions;

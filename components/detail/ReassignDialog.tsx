@@ -4,7 +4,7 @@ import { canAudit } from '@/domain/access';
 import { reassignInput } from '@/domain/schemas/audit';
 import { useReassign } from '@/hooks/detail/mutations';
 import { usePeople } from '@/hooks/useLists';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 import type { AuditDialogProps } from './dialogProps';
 
 export function ReassignDialog({ audit: { id, assignments }, onClose }: AuditDialogProps) {

@@ -5,7 +5,7 @@ import type { Audit, RescheduleRequest } from '@/domain/schemas/audit';
 import { isPast } from '@/domain/status';
 import { describeDates } from '@/domain/wording';
 import { useDecideReschedule } from '@/hooks/detail/mutations';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 import { useSignedIn } from '@/hooks/useSession';
 import { useIsOffline } from '@/hooks/useSync';
 import { useAttempt } from './useAttempt';

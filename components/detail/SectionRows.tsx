@@ -4,7 +4,7 @@ import { Chip, Icon, ProgressBar, Text } from '@/components/ui';
 import { sectionOwnerOf, submissionOf } from '@/domain/access';
 import { countAnswered } from '@/domain/answers';
 import type { Section, Template } from '@/domain/schemas/template';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 import type { AuditView } from '@/services/work/views';
 import { Rows } from './Rows';
 

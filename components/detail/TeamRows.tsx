@@ -1,6 +1,6 @@
 import { Chip, IconRow, type Tone } from '@/components/ui';
 import type { Assignment, Audit } from '@/domain/schemas/audit';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 import { Rows } from './Rows';
 
 const responses: Record<Assignment['response'], { label: string; tone: Tone }> = {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Chip, Text, ValueRow } from '@/components/ui';
 import { describeCoordinates, describePlace } from '@/domain/wording';
 import { useUploadProgress } from '@/hooks/useSync';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 import type { EvidenceView } from '@/services/work/views';
 import { uploadMarkOf, warningsOf } from './marks';
 import { describeSeconds, describeSize } from './wording';

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { Row } from './rows';
 import { Card, riskTone, Text } from '@/components/ui';
 import { describeDate } from '@/domain/wording';
-import { useUnitName } from '@/hooks/issues/useUnitName';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName, useUnitName } from '@/hooks/useNames';
 import type { IssueView } from '@/services/work/views';
 import { IssueChips } from './IssueChips';
 

@@ -12,9 +12,8 @@ import {
 } from '@/components/ui';
 import { isOverdue, openIssueStatuses } from '@/domain/issues';
 import type { IssueStatus } from '@/domain/schemas/issue';
-import { useUnitName } from '@/hooks/issues/useUnitName';
 import { useIssues } from '@/hooks/useLists';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName, useUnitName } from '@/hooks/useNames';
 import { useToday } from '@/hooks/useSession';
 import type { IssueView } from '@/services/work/views';
 import { IssueCard } from './IssueCard';
@@ -38,10 +37,8 @@ const filters: Record<Filter, { statuses: readonly IssueStatus[]; whenEmpty: str
 const dueFirst = (a: IssueView, b: IssueView) =>
   a.dueDate.localeCompare(b.dueDate) || a.id.localeCompare(b.id);
 
-export function IssueList() {
-  const [filter, setFilter] = useState<Filter>('open');
-  const [search, setSearch] = useState('');
-  const { currentData, error, refetch } = useIssues(filters[filter].statuses);
+function FoundIssues({ filter, search }: { filter: Filter; search: string }) {
+  const query = useIssues(filters[filter].statuses);
   const today = useToday();
   const nameOf = usePersonName();
   const unitNameOf = useUnitName();
@@ -56,36 +53,43 @@ export function IssueList() {
       .sort((a, b) => (filter === 'closed' ? dueFirst(b, a) : dueFirst(a, b)));
 
   return (
+    <QueryState query={query}>
+      {(issues) => (
+        <CardList
+          items={shownOf(issues)}
+          keyOf={(issue) => issue.id}
+          cardOf={(issue) => <IssueCard issue={issue} />}
+          empty={
+            isSearching ? (
+              <EmptyState
+                icon="search-outline"
+                title="No matches"
+                message="Try other words, or another status."
+              />
+            ) : (
+              <EmptyState
+                icon="flag-outline"
+                title={`No ${filter} issues`}
+                message={filters[filter].whenEmpty}
+              />
+            )
+          }
+        />
+      )}
+    </QueryState>
+  );
+}
+
+export function IssueList() {
+  const [filter, setFilter] = useState<Filter>('open');
+  const [search, setSearch] = useState('');
+  return (
     <Screen scroll={false}>
       <View className="gap-1 px-4 pt-4">
         <SearchBox label="Search issues" value={search} onChangeText={setSearch} />
         <FilterChips label="Status" options={optionsOf(filterLabels)} value={filter} onChange={setFilter} />
       </View>
-      <QueryState query={{ data: currentData, error, refetch }}>
-        {(issues) => (
-          <CardList
-            key={filter}
-            items={shownOf(issues)}
-            keyOf={(issue) => issue.id}
-            cardOf={(issue) => <IssueCard issue={issue} />}
-            empty={
-              isSearching ? (
-                <EmptyState
-                  icon="search-outline"
-                  title="No matches"
-                  message="Try other words, or another status."
-                />
-              ) : (
-                <EmptyState
-                  icon="flag-outline"
-                  title={`No ${filter} issues`}
-                  message={filters[filter].whenEmpty}
-                />
-              )
-            }
-          />
-        )}
-      </QueryState>
+      <FoundIssues key={filter} filter={filter} search={search} />
     </Screen>
   );
 }

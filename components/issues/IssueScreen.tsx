@@ -5,9 +5,8 @@ import { Button, Card, QueryState, riskTone, Screen, SectionHeading, Text, Value
 import { manages } from '@/domain/access';
 import { offeredResponses } from '@/domain/issues';
 import { describeDate } from '@/domain/wording';
-import { useUnitName } from '@/hooks/issues/useUnitName';
 import { useIssue } from '@/hooks/useLists';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName, useUnitName } from '@/hooks/useNames';
 import { useSignedIn } from '@/hooks/useSession';
 import type { IssueView } from '@/services/work/views';
 import { IssueChips } from './IssueChips';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { EvidenceStrip } from '@/components/evidence/EvidenceStrip';
 import { Card, Icon, softFills, Text } from '@/components/ui';
 import { describeMoment } from '@/components/shell/moment';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 import type { IssueView, ResponseView } from '@/services/work/views';
 import { UnsentChip } from './IssueChips';
 import { responseWords, type Deed } from './wording';

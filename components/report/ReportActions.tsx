@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useAttempt } from '@/components/detail/useAttempt';
 import { Banner, Button, Text } from '@/components/ui';
 import { useSharePdf } from '@/hooks/report/useSharePdf';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 import { useIsOffline, usePendingCount } from '@/hooks/useSync';
 import { printHtml } from '@/services/device/documents';
 import { printoutOf } from './printout';

@@ -4,7 +4,7 @@ import { describeMoment } from '@/components/shell/moment';
 import { AnswerHistory } from '@/components/runner/AnswerHistory';
 import { Card, Chip, riskTone, Text } from '@/components/ui';
 import { describePlace, describeValue, riskLabels } from '@/domain/wording';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 import { isGiven, type Reviewed } from './findings';
 
 export function AnswerCard({ number, question, answer, evidence, flags }: Reviewed) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import type { Audit } from '@/domain/schemas/audit';
 import { describeMoment } from '@/components/shell/moment';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 
 export const stepTitle = (step: string) => step.charAt(0).toUpperCase() + step.slice(1);
 

@@ -3,7 +3,7 @@ import { Text } from '@/components/ui';
 import type { Answer } from '@/domain/schemas/answer';
 import type { Question } from '@/domain/schemas/template';
 import { describeValue } from '@/domain/wording';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 
 const reasons = { conflict: 'replaced by a newer answer', late: 'late work, not applied' };
 

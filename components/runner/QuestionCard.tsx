@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import { AddEvidenceButton } from '@/components/evidence/AddEvidenceButton';
 import { EvidenceStrip } from '@/components/evidence/EvidenceStrip';
 import { Banner, Card, riskTone, Text } from '@/components/ui';
 import { isAnswered, isCriticalFailure } from '@/domain/answers';
@@ -11,9 +9,9 @@ import { useQuestion, useSaveAnswer } from '@/hooks/runner/useQuestion';
 import { AnswerControl } from './AnswerControl';
 import { AnswerHistory } from './AnswerHistory';
 import { IssueProposal } from './IssueProposal';
+import { openIssueForm, QuestionActions } from './QuestionActions';
 import { QuestionHeading } from './QuestionHeading';
 import { lacksOf, QuestionProblems } from './QuestionProblems';
-import { RowAction } from './RowAction';
 import { SavingText } from './typedFields';
 
 interface Props {
@@ -32,14 +30,13 @@ interface Props {
 export const QuestionCard = memo(function QuestionCard(props: Props) {
   const { auditId, unitId, userId, question, number, readOnly, showsLacks, isTarget } = props;
   const questionId = question.id;
-  const row = useQuestion(auditId, questionId, userId);
+  const row = useQuestion(auditId, question, userId);
   const { answer, evidence, issues, failure } = row;
   const save = useSaveAnswer(auditId, questionId);
   // An id and not a flag, because the list reuses this row for other questions.
   const [remarkOpenedFor, openRemarkFor] = useState<string>();
 
   const [issue] = issues;
-  const raiseIssue = () => router.push({ pathname: '/issue/new', params: { auditId, questionId } });
   const remark = failure?.change.remark || answer?.remark;
   const showsRemark = Boolean(remark) || (remarkOpenedFor === questionId && !readOnly);
   const lacks = showsLacks && !readOnly ? lacksOf(question, row) : [];
@@ -74,7 +71,10 @@ export const QuestionCard = memo(function QuestionCard(props: Props) {
           />
         )}
         {!readOnly && awaitsIssueDecision(question, answer, issue !== undefined) && (
-          <IssueProposal onConfirm={raiseIssue} onDismiss={() => save({ issueDismissed: true })} />
+          <IssueProposal
+            onConfirm={() => openIssueForm(auditId, questionId)}
+            onDismiss={() => save({ issueDismissed: true })}
+          />
         )}
         {!issue && answer?.issueDismissed && isCriticalFailure(question, answer) && (
           <Text variant="small" color="muted">
@@ -98,24 +98,16 @@ export const QuestionCard = memo(function QuestionCard(props: Props) {
         {answer && answer.history.length > 0 && (
           <AnswerHistory question={question} history={answer.history} />
         )}
-        <EvidenceStrip
-          items={evidence}
-          canDelete={(item) => !readOnly && item.capturedBy === userId && !item.late}
-        />
+        <EvidenceStrip items={evidence} canDelete={(item) => !readOnly && row.deletable.includes(item)} />
         <View className="-mt-1 min-h-[4px] flex-row flex-wrap justify-between">
           {!readOnly && (
-            <>
-              {!showsRemark && (
-                <RowAction icon="create-outline" label="Remark" onPress={() => openRemarkFor(questionId)} />
-              )}
-              <AddEvidenceButton target={{ auditId, unitId, questionId }} />
-              <RowAction
-                icon={issue ? 'flag' : 'flag-outline'}
-                label="Flag issue"
-                isOn={issue !== undefined}
-                onPress={issue ? () => router.push(`/issue/${issue.id}`) : raiseIssue}
-              />
-            </>
+            <QuestionActions
+              auditId={auditId}
+              unitId={unitId}
+              questionId={questionId}
+              issueId={issue?.id}
+              onOpenRemark={showsRemark ? undefined : openRemarkFor}
+            />
           )}
         </View>
       </Card>

@@ -1,6 +1,6 @@
 import { Banner } from '@/components/ui';
 import type { SectionStanding } from '@/hooks/runner/useRunner';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/useNames';
 
 /** Why a section is read-only, or why it has been reopened. */
 export function SectionNotice({ standing }: { standing: SectionStanding }) {

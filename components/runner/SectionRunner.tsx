@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { LocationDeniedBanner } from '@/components/location/LocationDeniedBanner';
-import { Banner, EmptyState, FilterChips, optionsOf, Screen, SearchBox } from '@/components/ui';
+import { Banner, FilterChips, optionsOf, Screen, SearchBox } from '@/components/ui';
 import { isAnswered, nextUnanswered } from '@/domain/answers';
 import type { Section } from '@/domain/schemas/template';
 import { useAuditSnapshot, useSectionStanding } from '@/hooks/runner/useRunner';
@@ -10,6 +10,7 @@ import { questionAt, type Destination } from './position';
 import { ProgressLine } from './ProgressLine';
 import { QuestionCard } from './QuestionCard';
 import { filterLabels, narrowed, type Narrowing, type NumberedQuestion } from './questionFilters';
+import { QuestionList } from './QuestionList';
 import { RunnerActions } from './RunnerActions';
 import { SectionBar } from './SectionBar';
 import { SectionNotice } from './SectionNotice';
@@ -112,27 +113,21 @@ export function SectionRunner({
           />
         </View>
       )}
-      <FlashList
+      <QuestionList
         key={narrowing ? JSON.stringify(narrowing) : 'all'}
         ref={list}
-        data={rows}
-        tabIndex={0}
-        keyExtractor={({ question }) => question.id}
-        getItemType={({ question }) => question.type}
-        initialScrollIndex={!narrowing && targetIndex > 0 ? targetIndex : undefined}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingVertical: 4 }}
-        ListHeaderComponent={readOnly ? null : <LocationDeniedBanner withSettings flush />}
-        ListEmptyComponent={<EmptyState icon="search-outline" title="No question matches" />}
-        renderItem={({ item }) => (
+        rows={rows}
+        firstIndex={narrowing ? 0 : targetIndex}
+        header={readOnly ? null : <LocationDeniedBanner withSettings flush />}
+        cardOf={(row) => (
           <QuestionCard
-            {...item}
+            {...row}
             auditId={auditId}
             unitId={unitId}
             userId={userId}
             readOnly={readOnly}
             showsLacks={showsLacks}
-            isTarget={!readOnly && item.question.id === targetId}
+            isTarget={!readOnly && row.question.id === targetId}
           />
         )}
       />

@@ -1,13 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui';
 import { palette } from '@/constants/palette';
 import { canAudit, manages } from '@/domain/access';
 import type { Role } from '@/domain/schemas/common';
 import { useSignedIn } from '@/hooks/useSession';
+import { inScene } from './scene';
 
 const everyone = () => true;
 
@@ -26,17 +24,12 @@ const tabs: {
   { name: 'settings', label: 'Settings', icon: 'settings-outline', isFor: everyone },
 ];
 
-/** A browser only stacks the other tabs behind this one, where the keyboard would still reach them. */
-function TabScene({ children }: { children: ReactNode }) {
-  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
-}
-
 export function RoleTabs() {
   const { role } = useSignedIn().user;
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={inScene}
       screenOptions={{
         header: () => null,
         sceneStyle: { backgroundColor: palette.page },

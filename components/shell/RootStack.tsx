@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
+import { Platform } from 'react-native';
 import { palette } from '@/constants/palette';
 import { useHasExpired } from '@/hooks/useSync';
+import { inScene } from './scene';
 
 // Every route in app/ but sign-in. The first is where signing in leads.
 const signedInRoutes = [
@@ -16,13 +18,18 @@ const signedInRoutes = [
   ),
 ];
 
-// The one top bar is mounted above the stack, and reads each screen's `title` and `headerShown`.
-const screenOptions = { header: () => null, contentStyle: { backgroundColor: palette.page } };
+const screenOptions = {
+  // The one top bar is mounted above the stack, and reads each screen's `title` and `headerShown`.
+  header: () => null,
+  contentStyle: { backgroundColor: palette.page },
+  // Otherwise a browser gives covered screens no size, and a list whose rows measure nothing draws them all.
+  presentation: Platform.select({ web: 'transparentModal' } as const),
+};
 
 export function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
   const hasExpired = useHasExpired();
   return (
-    <Stack screenOptions={screenOptions}>
+    <Stack screenOptions={screenOptions} screenLayout={inScene}>
       <Stack.Protected guard={isSignedIn}>
         {signedInRoutes.map((name) => (
           <Stack.Screen key={name} name={name} />

@@ -35,7 +35,10 @@ export function Shell() {
     <>
       {block && <BlockedScreen reason={block} />}
       {/* Hidden and not unmounted, so that a half-written form is still there when access returns. */}
-      <View className="flex-1 bg-page" style={block ? { display: 'none' } : undefined}>
+      <View
+        aria-hidden={block !== null}
+        className={`bg-page ${block ? 'pointer-events-none absolute inset-0 opacity-0 web:invisible' : 'flex-1'}`}
+      >
         {isSignedIn && <TopBar />}
         <View role="main" className="flex-1">
           <RootStack isSignedIn={isSignedIn} />

@@ -1,6 +1,7 @@
 import { shallowEqual } from 'react-redux';
-import { canClear } from '@/domain/access';
+import { canClear, deletionLockOf } from '@/domain/access';
 import { Problem } from '@/domain/problems';
+import type { Question } from '@/domain/schemas/template';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { useWork } from '@/hooks/useWork';
 import type { AnswerChange } from '@/services/work/answering';
@@ -8,7 +9,7 @@ import { failureOf } from '@/store/failure';
 import { saveEnded, saveFailureKey } from '@/store/saveFailures';
 
 /** All that one question's row shows. It changes only when something about that question does. */
-export function useQuestion(auditId: string, questionId: string, userId: string) {
+export function useQuestion(auditId: string, { id: questionId, sectionId }: Question, userId: string) {
   const row = useAppSelector(({ openAudits: { [auditId]: view }, saveFailures }) => {
     const answer = view?.answers[questionId];
     return {
@@ -22,11 +23,16 @@ export function useQuestion(auditId: string, questionId: string, userId: string)
     (state) => state.openAudits[auditId]?.evidence.filter((item) => item.questionId === questionId) ?? [],
     shallowEqual,
   );
+  const deletable = useAppSelector(
+    ({ openAudits: { [auditId]: view } }) =>
+      evidence.filter((item) => view && !deletionLockOf(view.audit, item, sectionId, userId)),
+    shallowEqual,
+  );
   const issues = useAppSelector(
     (state) => state.openAudits[auditId]?.issues.filter((issue) => issue.questionId === questionId) ?? [],
     shallowEqual,
   );
-  return { ...row, evidence, issues };
+  return { ...row, evidence, deletable, issues };
 }
 
 /** Saves a change to an answer. It never rejects: a failure is shown at the question. */

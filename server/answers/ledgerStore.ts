@@ -1,11 +1,10 @@
 import type { Checklist } from '@/domain/checklist';
-import { packAnswer } from '@/domain/packedAnswers';
+import { packAnswer, unpackAnswer } from '@/domain/packedAnswers';
 import type { Question } from '@/domain/schemas/template';
 import type { Change } from '../db/change';
 import { inSlices } from '../db/rows';
 import type { Tables } from '../db/tables';
 import { type Edit, Ledger } from './ledger';
-import { unpackLine } from './store';
 
 /** Whose batch it is, and for which audit. */
 export interface Sender {
@@ -28,7 +27,7 @@ export async function loadLedgers(
     userId,
     deviceId,
     seq,
-    answer: unpackLine(line, checklist),
+    answer: unpackAnswer(line, checklist.questions),
   });
 
   const standing = db.selectFrom('answers').selectAll().where('auditId', '=', sender.auditId);

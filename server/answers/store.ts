@@ -1,13 +1,10 @@
 import { createHash } from 'node:crypto';
 import type { Checklist } from '@/domain/checklist';
 import { placeOf } from '@/domain/location';
-import { unpackAnswers } from '@/domain/packedAnswers';
+import { unpackAnswer } from '@/domain/packedAnswers';
 import type { Answer } from '@/domain/schemas/answer';
 import { groupBy } from '../db/rows';
 import type { Db } from '../db/tables';
-
-export const unpackLine = (line: string, { questions }: Checklist) =>
-  unpackAnswers(line, questions)[0] as Answer;
 
 /** An answer's id is a version 8 UUID made from its audit and its question. */
 export function withIds(auditId: string, answer: Answer): Answer & { id: string; auditId: string } {
@@ -26,7 +23,7 @@ export async function standingAnswers(
     .select('line')
     .where((eb) => eb.and(scope))
     .execute();
-  return rows.map(({ line }) => unpackLine(line, checklist));
+  return rows.map(({ line }) => unpackAnswer(line, checklist.questions));
 }
 
 /** The history of audits, oldest first, each entry with its question's standing answer if there is one. */
@@ -61,10 +58,10 @@ export function answersWithHistory(rows: readonly HistoryRow[], checklist: Check
   return [...groupBy(rows, (row) => row.questionId).values()].map((entries) => {
     const { line, revision, standingLine, standingRevision } = entries.at(-1) as HistoryRow;
     const standing = standingLine
-      ? unpackLine(standingLine, checklist)
-      : unanswered(unpackLine(line, checklist));
+      ? unpackAnswer(standingLine, checklist.questions)
+      : unanswered(unpackAnswer(line, checklist.questions));
     const history = entries.map((entry) => {
-      const { value, remark, answeredBy, answeredAt } = unpackLine(entry.line, checklist);
+      const { value, remark, answeredBy, answeredAt } = unpackAnswer(entry.line, checklist.questions);
       return { value, remark, answeredBy, answeredAt, why: entry.why };
     });
     return { answer: { ...standing, history }, revision: Math.max(revision, standingRevision ?? 0) };

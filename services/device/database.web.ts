@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection } from '../ports';
+import { keepingStatements } from './statements';
 
 const POOL_FOLDER = 'expo-sqlite';
 const POOL_FILES = 16;
@@ -36,5 +37,5 @@ export async function openConnection(name: string): Promise<SqlConnection> {
   const connection = await openDatabaseAsync(name);
   // A browser has no shared memory, so SQLite can open a WAL database only on an exclusive connection.
   await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
-  return connection;
+  return keepingStatements(connection);
 }

@@ -1,6 +1,7 @@
 import { indexAnswers } from '@/domain/answers';
 import { checklistOf } from '@/domain/checklist';
-import { unpackAnswers } from '@/domain/packedAnswers';
+import { linesOf, unpackAnswer } from '@/domain/packedAnswers';
+import type { Answer } from '@/domain/schemas/answer';
 import type { Evidence } from '@/domain/schemas/evidence';
 import type { Issue } from '@/domain/schemas/issue';
 import type { Person } from '@/domain/schemas/organisation';
@@ -35,25 +36,40 @@ function refusalsOf(items: readonly Item[]): AuditView['refusals'] {
   return refusals;
 }
 
-/** `known` is the template of an earlier view, which saves parsing a long checklist again. */
-export async function buildAuditView(
+/** What the last reading parsed. A sync changes a few answers of thousands, and the rest are reused. */
+interface Parsed {
+  template?: Template;
+  /** By packed line. */
+  answers: Map<string, Answer>;
+}
+
+function unpackChanged(packed: string, template: Template, parsed: Parsed): Answer[] {
+  const { questions } = checklistOf(template);
+  const known = parsed.answers;
+  parsed.answers = new Map(
+    linesOf(packed).map((line) => [line, known.get(line) ?? unpackAnswer(line, questions)]),
+  );
+  return [...parsed.answers.values()];
+}
+
+async function buildAuditView(
   sql: Sql,
   auditId: string,
   me: Person,
-  known?: Template | null,
+  parsed: Parsed,
 ): Promise<AuditView | null> {
   const held = await readAudit(sql, auditId);
   if (!held) return null;
   const work = await readWork(sql, auditId);
-  const isKnown = known?.id === held.templateId && known.version === held.templateVersion;
-  const template = (work && (isKnown ? known : await readTemplate(sql, held))) ?? null;
+  if (parsed.template?.id !== held.templateId || parsed.template.version !== held.templateVersion) {
+    Object.assign(parsed, { template: work && (await readTemplate(sql, held)), answers: new Map() });
+  }
+  const template = (work && parsed.template) ?? null;
   const unit = await readUnit(sql, held.unitId);
   const items = await findItems(sql, `auditId = ? AND ${LIVE_ITEMS}`, auditId);
   const issues = await sql.documents<Issue>('SELECT json FROM issues WHERE audit_id = ?', auditId);
 
-  const answers = indexAnswers(
-    work && template ? unpackAnswers(work.answers, checklistOf(template).questions) : [],
-  );
+  const answers = indexAnswers(work && template ? unpackChanged(work.answers, template, parsed) : []);
   for (const item of ofKind(items, 'answer').filter(isInEffect)) {
     answers[item.payload.questionId] = ownAnswer(item, answers[item.payload.questionId], unit, me.id);
   }
@@ -71,4 +87,12 @@ export async function buildAuditView(
       item.state === 'pending' && item.sectionId ? item.sectionId : [],
     ),
   };
+}
+
+export type AuditReader = (sql: Sql, me: Person) => Promise<AuditView | null>;
+
+/** Reads one audit's view, any number of times. */
+export function auditReader(auditId: string): AuditReader {
+  const parsed: Parsed = { answers: new Map() };
+  return (sql, me) => buildAuditView(sql, auditId, me, parsed);
 }

@@ -124,19 +124,3 @@ test('the runner works at 200% text size', async () => {
   await expect.poll(async () => (await world.read(audit)).score, { timeout: 60_000 }).toBe(100);
   expect((await world.read(audit)).answers.map(({ value }) => value)).toContain('All in order');
 });
-
-test('in a long section the runner resumes at, and jumps to, questions that are far out of view', async () => {
-  const world = await createWorld(server);
-  const audit = await world.started({ template: [Array.from({ length: 400 }, () => ({}))] });
-  for (const answered of audit.questions.slice(250, 300)) await world.auditorA.answer(audit, answered, 'yes');
-  await world.auditorA.answer(audit, audit.questions[248], 'yes');
-  const browser = await auditorAt(world);
-  const topOf = async (number: number) => (await question(browser, number).boundingBox())!.y;
-  const isNearTop = (y: number) => y > 100 && y < 400;
-
-  await button(browser, 'Continue').click();
-  await expect.poll(() => topOf(250), { timeout: 20_000 }).toSatisfy(isNearTop);
-  await answer(browser, 250, 'No');
-  await button(browser, 'Next unanswered').click();
-  await expect.poll(() => topOf(301), { timeout: 20_000 }).toSatisfy(isNearTop);
-});

@@ -3,8 +3,9 @@ import { expect, test } from 'vitest';
 import { indexAnswers, isValidValue, resumeQuestion } from '@/domain/answers';
 import { belongsInHistory, editTime, supersedes } from '@/domain/conflicts';
 import { isoTime } from '@/domain/dates';
-import { mergePacked, packAnswer, unpackAnswers } from '@/domain/packedAnswers';
+import { mergePacked, packAnswer } from '@/domain/packedAnswers';
 import { holds, question } from './support';
+import { unpackAnswers } from '../support/packed';
 
 const questions = Array.from({ length: 120 }, (_, at) => question(`q${at}`));
 const time = fc.integer({ min: 0, max: 4e12 }).map(isoTime);

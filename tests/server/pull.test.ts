@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
-import { mergePacked, unpackAnswers } from '@/domain/packedAnswers';
+import { mergePacked } from '@/domain/packedAnswers';
 import { CURSOR_HEADER, pullPage } from '@/domain/schemas/pull';
 import { onEachEngine } from '../support/serverInProcess';
 import { recordOf } from '../support/worldMember';
 import { expectProblem, idsOf, minutesAgo } from './expectations';
+import { unpackAnswers } from '../support/packed';
 
 const PHOTO = Buffer.from('a photo');
 
