@@ -1,7 +1,7 @@
 import '@/global.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from '@/components/shell/GestureRoot';
 import { Shell } from '@/components/shell/Shell';
 import { StoreProvider } from '@/hooks/StoreProvider';
 
@@ -11,11 +11,11 @@ void preventAutoHideAsync();
 
 export default function RootLayout() {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <StoreProvider>
         <StatusBar style="dark" />
         <Shell />
       </StoreProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

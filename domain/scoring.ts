@@ -15,6 +15,8 @@ export const defaultGradeBands: GradeBand[] = [
 ];
 export const AUDITS_IN_UNIT_GRADE = 4;
 
+type Values = Readonly<Record<string, Pick<Answer, 'value'> | undefined>>;
+
 export interface Score {
   score: number | null;
   grade: string | null;
@@ -46,7 +48,7 @@ export function gradeFor(score: number | null, bands: readonly GradeBand[]): str
 /** The weighted score of an audit's questions, or of one section's, in exact arithmetic. */
 export function scoreOf(
   questions: readonly Question[],
-  answers: Readonly<Record<string, Pick<Answer, 'value'> | undefined>>,
+  answers: Values,
   { riskMultipliers, gradeBands }: Pick<Audit, 'riskMultipliers' | 'gradeBands'>,
 ): Score {
   // Big integers are slow, so questions of equal weight and risk are first added up as plain ones.
@@ -82,6 +84,19 @@ export function scoreOf(
   }
   const score = roundHalfUp(1000n * earned, possible) / 10;
   return { score, grade: gradeFor(score, gradeBands), criticalFailures };
+}
+
+/** The server's stored result, or until there is one, that of the answers so far. */
+export function resultOf(
+  audit: Audit,
+  questions: readonly Question[],
+  answers: Values,
+): Score & { isProvisional: boolean } {
+  const { score, grade, criticalFailures } = audit;
+  // Critical failures are counted even when nothing is scored, so they tell whether there is a result.
+  return criticalFailures === null
+    ? { ...scoreOf(questions, answers, audit), isProvisional: true }
+    : { score, grade, criticalFailures, isProvisional: false };
 }
 
 /** The mean of stored scores, given their sum in tenths, rounded half up to one decimal. */

@@ -19,11 +19,11 @@ export const useIssues = (statuses: readonly IssueStatus[]) => localApi.useIssue
 export const useNotices = () => localApi.useNoticesQuery(undefined);
 export const useDraft = (draftKey: string, unitId: string) => localApi.useDraftQuery({ draftKey, unitId });
 
-// Rows show names, and must not be drawn again each time a list is merely read again.
-export const usePeople = () =>
-  localApi.usePeopleQuery(undefined, { selectFromResult: ({ data }) => ({ data }) });
-export const useLocalUnits = () =>
-  localApi.useUnitsQuery(undefined, { selectFromResult: ({ data }) => ({ data }) });
+// Every row of a list shows names, so these two are subscribed to once, in `connectWorkspace`.
+const selectPeople = localApi.endpoints.people.select(undefined);
+const selectUnits = localApi.endpoints.units.select(undefined);
+export const usePeople = () => useAppSelector((state) => selectPeople(state).data);
+export const useLocalUnits = () => useAppSelector((state) => selectUnits(state).data);
 
 export function useIssue(id: string) {
   const { currentData, error, refetch } = localApi.useIssueQuery(id);

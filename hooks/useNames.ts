@@ -9,11 +9,11 @@ const personNames = weakMapMemoize(
 const unitNames = weakMapMemoize((units: Unit[]) => new Map(units.map((unit) => [unit.id, unit.name])));
 
 export function usePersonName(): (userId: string | null) => string {
-  const { data } = usePeople();
-  return (userId) => (data ? (personNames(data).get(userId ?? '') ?? 'A colleague') : '');
+  const people = usePeople();
+  return (userId) => (people ? (personNames(people).get(userId ?? '') ?? 'A colleague') : '');
 }
 
 export function useUnitName(): (unitId: string) => string {
-  const { data } = useLocalUnits();
-  return (unitId) => (data && unitNames(data).get(unitId)) ?? '';
+  const units = useLocalUnits();
+  return (unitId) => (units && unitNames(units).get(unitId)) ?? '';
 }

@@ -40,7 +40,10 @@ export async function connectWorkspace(
     if (status !== 'signedIn' || !isShown) dispatch(sessionOpened({ profile, user, organisation }));
   }
 
+  const { people, units } = localApi.endpoints;
   const subscriptions = [
+    dispatch(people.initiate(undefined)).unsubscribe,
+    dispatch(units.initiate(undefined)).unsubscribe,
     local.changes.subscribe((change) => {
       if (change.type === 'answer') {
         dispatch(answerSaved(change));

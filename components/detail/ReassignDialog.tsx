@@ -10,7 +10,7 @@ import type { AuditDialogProps } from './dialogProps';
 export function ReassignDialog({ audit: { id, assignments }, onClose }: AuditDialogProps) {
   const reassign = useReassign();
   const nameOf = usePersonName();
-  const people = usePeople().data ?? [];
+  const people = usePeople() ?? [];
   const likeliest = assignments.find((member) => member.response === 'rejected') ?? assignments[0];
   const form = useSchemaForm(reassignInput, { fromUserId: likeliest?.userId, toUserId: '' });
   const { control } = form;

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AuditChips } from '@/components/detail/AuditChips';
 import { Card, Text, type Foreground } from '@/components/ui';
-import { describeChecklist, resultOf, resultTone, type HeldAudit } from './result';
+import { auditResultOf, describeChecklist, resultTone, type HeldAudit } from './result';
 
 function Figure({ label, value, color }: { label: string; value: string; color?: Foreground }) {
   return (
@@ -18,7 +18,7 @@ function Figure({ label, value, color }: { label: string; value: string; color?:
 }
 
 export function ResultCard({ view, children }: { view: HeldAudit; children?: ReactNode }) {
-  const result = useMemo(() => resultOf(view), [view]);
+  const result = useMemo(() => auditResultOf(view), [view]);
   const { score, grade, criticalFailures, isProvisional } = result;
   return (
     <Card stripe={resultTone(result)}>

@@ -6,7 +6,7 @@ import {
   issueStatusLabels,
   riskLabels,
 } from '@/domain/wording';
-import { describeChecklist, resultOf, sectionResultsOf, type HeldAudit } from './result';
+import { auditResultOf, describeChecklist, sectionResultsOf, type HeldAudit } from './result';
 
 class Markup {
   constructor(readonly source: string) {}
@@ -45,7 +45,7 @@ const style = new Markup(`
 /** The report's summary as a page to print, from what this device holds. */
 export function printoutOf(view: HeldAudit, nameOf: (userId: string) => string): string {
   const { audit, issues } = view;
-  const result = resultOf(view);
+  const result = auditResultOf(view);
   const title = `${audit.status === 'approved' ? '' : 'DRAFT · '}Audit report`;
   const sections = sectionResultsOf(view).map((section) => [section.title, describeScore(section)]);
   const issueRows = issues.map((issue) => [

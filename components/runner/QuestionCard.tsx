@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { EvidenceStrip } from '@/components/evidence/EvidenceStrip';
 import { Banner, Card, riskTone, Text } from '@/components/ui';
@@ -33,6 +33,7 @@ export const QuestionCard = memo(function QuestionCard(props: Props) {
   const row = useQuestion(auditId, question, userId);
   const { answer, evidence, issues, failure } = row;
   const save = useSaveAnswer(auditId, questionId);
+  const saveValue = useCallback((value: string | null) => save({ value }), [save]);
   // An id and not a flag, because the list reuses this row for other questions.
   const [remarkOpenedFor, openRemarkFor] = useState<string>();
 
@@ -50,8 +51,8 @@ export const QuestionCard = memo(function QuestionCard(props: Props) {
         <QuestionHeading
           question={question}
           number={number}
-          answer={answer}
-          onClear={mayClear ? () => save({ value: null }) : undefined}
+          state={answer && (answer.unsent ? 'saved' : 'sent')}
+          onClear={mayClear ? saveValue : undefined}
         />
         {lacks.length > 0 && <Banner tone="danger" message={lacks.join(' ')} />}
         <AnswerControl
@@ -60,7 +61,7 @@ export const QuestionCard = memo(function QuestionCard(props: Props) {
           value={answer?.value}
           unsavedValue={failure?.change.value}
           readOnly={readOnly}
-          onSave={(value) => save({ value })}
+          onSave={saveValue}
         />
         {(failure ?? row.refusal) && (
           <QuestionProblems

@@ -1,18 +1,24 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Chip, Icon, riskTone, Text } from '@/components/ui';
 import type { Question } from '@/domain/schemas/template';
 import { riskLabels } from '@/domain/wording';
-import type { AnswerView } from '@/services/work/views';
 import { RowAction } from './RowAction';
+
+const states = {
+  saved: { label: 'Saved', icon: 'save-outline' },
+  sent: { label: 'Sent', icon: 'cloud-done-outline' },
+} as const;
 
 interface Props {
   question: Question;
   number: number;
-  answer: AnswerView | undefined;
-  onClear?: () => void;
+  /** Absent without an answer. */
+  state?: keyof typeof states;
+  onClear?: (value: null) => void;
 }
 
-export function QuestionHeading({ question, number, answer, onClear }: Props) {
+export const QuestionHeading = memo(function QuestionHeading({ question, number, state, onClear }: Props) {
   const needs = [!question.mandatory && 'Optional', question.evidenceRequired && 'Evidence required'];
   return (
     <>
@@ -21,16 +27,16 @@ export function QuestionHeading({ question, number, answer, onClear }: Props) {
           <Chip label={riskLabels[question.riskGrade]} tone={riskTone[question.riskGrade]} />
         </View>
         <View className="grow flex-row items-center justify-end gap-1">
-          {answer && (
+          {state && (
             <>
-              <Icon name={answer.unsent ? 'save-outline' : 'cloud-done-outline'} size={16} color="muted" />
+              <Icon name={states[state].icon} size={16} color="muted" />
               <Text variant="caption" color="muted">
-                {answer.unsent ? 'Saved' : 'Sent'}
+                {states[state].label}
               </Text>
             </>
           )}
         </View>
-        {onClear && <RowAction icon="close-circle-outline" label="Clear" onPress={onClear} />}
+        {onClear && <RowAction icon="close-circle-outline" label="Clear" onPress={() => onClear(null)} />}
       </View>
       <Text variant="strong" className="-mt-2">
         {number}. {question.text}
@@ -42,4 +48,4 @@ export function QuestionHeading({ question, number, answer, onClear }: Props) {
       )}
     </>
   );
-}
+});

@@ -3,7 +3,7 @@ import { Card, Text, ValueRow } from '@/components/ui';
 import { submissionOf } from '@/domain/access';
 import { checklistOf } from '@/domain/checklist';
 import type { Template } from '@/domain/schemas/template';
-import { scoreOf } from '@/domain/scoring';
+import { resultOf, scoreOf } from '@/domain/scoring';
 import { describeScore } from '@/domain/wording';
 import { useWork } from '@/hooks/useWork';
 import type { AuditView } from '@/services/work/views';
@@ -11,6 +11,7 @@ import { SubmitPage } from './SubmitPage';
 
 export function AuditSummary({ view, template }: { view: AuditView; template: Template }) {
   const { audit, answers } = view;
+  const result = resultOf(audit, checklistOf(template).questions, answers);
   const work = useWork();
 
   async function submit() {
@@ -23,8 +24,8 @@ export function AuditSummary({ view, template }: { view: AuditView; template: Te
       <Card>
         <Text variant="heading">{audit.templateName}</Text>
         <ValueRow
-          label={audit.criticalFailures === null ? 'Provisional score' : 'Score'}
-          value={describeScore(scoreOf(checklistOf(template).questions, answers, audit))}
+          label={result.isProvisional ? 'Provisional score' : 'Score'}
+          value={describeScore(result)}
         />
         <ValueRow label="Issues raised" value={String(view.issues.length)} />
         <Text variant="small" color="muted">

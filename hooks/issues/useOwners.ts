@@ -6,7 +6,7 @@ import { issueApi } from '@/store/issueApi';
 
 /** Those who can own an issue at a unit. Undefined until the people are read. */
 export const useOwnersOf = (unitId: string): Person[] | undefined =>
-  usePeople().data?.filter((person) => person.active && isAuditeeOf(person, unitId));
+  usePeople()?.filter((person) => person.active && isAuditeeOf(person, unitId));
 
 export function useSetOwner(issueId: string) {
   const [setOwner] = issueApi.useSetIssueOwnerMutation();

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 import { canClear, deletionLockOf } from '@/domain/access';
 import { Problem } from '@/domain/problems';
@@ -40,21 +41,24 @@ export function useSaveAnswer(auditId: string, questionId: string) {
   const work = useWork();
   const store = useAppStore();
   const key = saveFailureKey(auditId, questionId);
-  return async (latest: AnswerChange): Promise<void> => {
-    const earlier = store.getState().saveFailures[key];
-    const change = earlier?.canRetry ? { ...earlier.change, ...latest } : latest;
-    try {
-      await work.saveAnswer(auditId, questionId, change);
-      // A change that failed while this one was waiting its turn is not in it, and stays on show.
-      const failure = store.getState().saveFailures[key];
-      const isMadeGood =
-        failure === earlier || Object.keys(failure?.change ?? {}).every((field) => field in change);
-      if (failure && isMadeGood) store.dispatch(saveEnded({ key }));
-    } catch (error) {
-      const failure = { message: failureOf(error).message, change, canRetry: !(error instanceof Problem) };
-      store.dispatch(saveEnded({ key, failure }));
-    }
-  };
+  return useCallback(
+    async (latest: AnswerChange): Promise<void> => {
+      const earlier = store.getState().saveFailures[key];
+      const change = earlier?.canRetry ? { ...earlier.change, ...latest } : latest;
+      try {
+        await work.saveAnswer(auditId, questionId, change);
+        // A change that failed while this one was waiting its turn is not in it, and stays on show.
+        const failure = store.getState().saveFailures[key];
+        const isMadeGood =
+          failure === earlier || Object.keys(failure?.change ?? {}).every((field) => field in change);
+        if (failure && isMadeGood) store.dispatch(saveEnded({ key }));
+      } catch (error) {
+        const failure = { message: failureOf(error).message, change, canRetry: !(error instanceof Problem) };
+        store.dispatch(saveEnded({ key, failure }));
+      }
+    },
+    [work, store, key, auditId, questionId],
+  );
 }
 
 /** Questions of an audit whose last change is on screen but not on disk. */

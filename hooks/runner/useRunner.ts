@@ -1,10 +1,10 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { sectionLockOf, sectionOwnerOf, submissionOf } from '@/domain/access';
 import { countAnswered } from '@/domain/answers';
 import { checklistOf } from '@/domain/checklist';
 import type { Section } from '@/domain/schemas/template';
-import { scoreOf } from '@/domain/scoring';
+import { resultOf } from '@/domain/scoring';
 import { nextStepOf } from '@/domain/status';
 import { describeScore } from '@/domain/wording';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
@@ -39,13 +39,15 @@ export const useSectionStanding = (auditId: string, sectionId: string, userId: s
   }, shallowEqual);
 export type SectionStanding = NonNullable<ReturnType<typeof useSectionStanding>>;
 
+/** The figures take every answer to work out, so they give way to the row that was tapped. */
 export function useProgress(auditId: string, section: Section) {
-  const view = useAppSelector((state) => state.openAudits[auditId]);
-  if (!view?.template) return { answered: 0, score: '' };
-  const result = scoreOf(checklistOf(view.template).questions, view.answers, view.audit);
-  const isFinal = view.audit.criticalFailures !== null;
-  return {
-    answered: countAnswered(section.questions, view.answers),
-    score: `${isFinal ? 'Score' : 'Provisional'}: ${describeScore(result)}`,
-  };
+  const view = useDeferredValue(useAppSelector((state) => state.openAudits[auditId]));
+  return useMemo(() => {
+    if (!view?.template) return { answered: 0, score: '' };
+    const result = resultOf(view.audit, checklistOf(view.template).questions, view.answers);
+    return {
+      answered: countAnswered(section.questions, view.answers),
+      score: `${result.isProvisional ? 'Provisional' : 'Score'}: ${describeScore(result)}`,
+    };
+  }, [view, section]);
 }

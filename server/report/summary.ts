@@ -1,8 +1,7 @@
 import { palette } from '@/constants/palette';
 import { countAnswered, indexAnswers } from '@/domain/answers';
 import type { Assignment } from '@/domain/schemas/audit';
-import { scoreOf, type Score } from '@/domain/scoring';
-import { allSectionsSubmitted } from '@/domain/status';
+import { resultOf, scoreOf, type Score } from '@/domain/scoring';
 import { auditStatusLabels, counted, describeCoordinates, describeDates } from '@/domain/wording';
 import { note, right, strong, type Cell, type Flow } from './flow';
 import type { Report } from './reportData';
@@ -28,19 +27,21 @@ function printTitle(flow: Flow, { unit, audit }: Report): void {
 }
 
 function printResult(flow: Flow, { audit, questions }: Report): void {
-  const answers = indexAnswers(audit.answers);
-  const isFinal = allSectionsSubmitted(audit);
-  const { score, grade, criticalFailures } = isFinal ? audit : scoreOf(questions, answers, audit);
+  const { score, grade, criticalFailures, isProvisional } = resultOf(
+    audit,
+    questions,
+    indexAnswers(audit.answers),
+  );
   const figure = (label: string, value: string, color?: string): Cell => ({
     content: [note(label), [value, { size: 19, bold: true, color }]],
   });
   flow.row(
     [
-      figure(isFinal ? 'Score' : 'Provisional score', score?.toFixed(1) ?? NOT_SCORED),
-      figure(isFinal ? 'Grade' : 'Provisional grade', grade ?? '–'),
+      figure(isProvisional ? 'Provisional score' : 'Score', score?.toFixed(1) ?? NOT_SCORED),
+      figure(isProvisional ? 'Provisional grade' : 'Grade', grade ?? '–'),
       figure(
         'Critical failures',
-        String(criticalFailures ?? 0),
+        String(criticalFailures),
         criticalFailures ? palette.danger.DEFAULT : undefined,
       ),
       figure('Issues raised', String(audit.issues.length)),

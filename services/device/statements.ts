@@ -1,10 +1,10 @@
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
-import type { SqlConnection } from '../ports';
+import type { SqlConnection, SqlValue } from '../ports';
 
 /** Longer statements write many rows at once: they seldom repeat, and would hold on to their values. */
 const LONGEST_KEPT = 300;
 
-/** expo-sqlite prepares, runs and finalizes every statement in three calls. A kept one takes one. */
+/** expo-sqlite prepares and finalizes a statement at each use, and each is a call to another thread. */
 export function keepingStatements(database: SQLiteDatabase): SqlConnection {
   const kept = new Map<string, SQLiteStatement>();
 
@@ -17,19 +17,24 @@ export function keepingStatements(database: SQLiteDatabase): SqlConnection {
     kept.delete(source);
   }
 
+  async function withStatement<Result>(source: string, use: (statement: SQLiteStatement) => Promise<Result>) {
+    const statement = kept.get(source) ?? (await database.prepareAsync(source));
+    kept.set(source, statement);
+    try {
+      const result = await use(statement);
+      if (source.length > LONGEST_KEPT) await forget(source);
+      return result;
+    } catch (error) {
+      await forget(source);
+      throw error;
+    }
+  }
+
   return {
     execAsync: (script) => database.execAsync(script),
-    getAllAsync: (query, params) => database.getAllAsync(query, params),
-
-    async runAsync(source, params) {
-      if (source.length > LONGEST_KEPT) return database.runAsync(source, params);
-      const statement = kept.get(source) ?? (await database.prepareAsync(source));
-      kept.set(source, statement);
-      return statement.executeAsync(params).catch(async (error: unknown) => {
-        await forget(source);
-        throw error;
-      });
-    },
+    runAsync: (source, params) => withStatement(source, (statement) => statement.executeAsync(params)),
+    getAllAsync: <Row>(source: string, params: SqlValue[]) =>
+      withStatement(source, async (statement) => (await statement.executeAsync<Row>(params)).getAllAsync()),
 
     async closeAsync() {
       for (const source of kept.keys()) await forget(source);

@@ -29,7 +29,7 @@ test('in a 2,000-question section a tap redraws its own row and the progress lin
   await answer(2, 'No');
   await screen.findByText('2 to send');
 
-  const ownRow = ['Medium', 'Saved', 'Clear', '2. Question 1.2', 'Yes', 'No', 'NA'];
+  const ownRow = ['Medium', 'Saved', 'Clear', '2. Question 1.2', 'No'];
   const progressLine = [
     '2 of 2000 answered',
     'Provisional: 50.0 · Grade C · 0 critical failures',
