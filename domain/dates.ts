@@ -29,3 +29,7 @@ export const shiftDate = (date: string, days: number): string =>
   formatISO(addDays(parseISO(date), days), { representation: 'date' });
 
 export const isoTime = (instant: number): string => new Date(instant).toISOString();
+
+/** A valid instant as `isoTime` writes it. Most arrive so, and writing one is slow. */
+export const inUtc = (instant: string): string =>
+  /\.\d{3}Z$/.test(instant) ? instant : isoTime(Date.parse(instant));

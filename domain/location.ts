@@ -1,4 +1,4 @@
-import { isoTime } from './dates';
+import { inUtc, isoTime } from './dates';
 import type { Place, Stamp } from './schemas/location';
 import type { Unit } from './schemas/organisation';
 
@@ -50,13 +50,13 @@ export function placeOf(
   unit: Omit<Unit, 'id' | 'orgId' | 'name'> | undefined,
 ): Place {
   const { locationSource, lat = null, lng = null, accuracyM = null } = stamp;
-  const fixedAt = stamp.fixedAt ? Date.parse(stamp.fixedAt) : null;
+  const fixedAt = stamp.fixedAt ? inUtc(stamp.fixedAt) : null;
   const hasFix = unit !== undefined && locationSource !== 'none' && lat !== null && lng !== null;
   const distance = hasFix ? distanceBetween({ lat, lng }, unit) : null;
   const isRecent =
     fixedAt === null
       ? locationSource === 'live'
-      : Math.abs(Date.parse(capturedAt) - fixedAt) <= VERIFIABLE_FIX_MS;
+      : Math.abs(Date.parse(capturedAt) - Date.parse(fixedAt)) <= VERIFIABLE_FIX_MS;
   let site: Place['site'] = 'unverified';
   if (unit && distance !== null && isRecent) site = distance > unit.radiusM ? 'off' : 'on';
   return {
@@ -64,7 +64,7 @@ export function placeOf(
     lat,
     lng,
     accuracyM,
-    fixedAt: fixedAt === null ? null : isoTime(fixedAt),
+    fixedAt,
     mocked: stamp.mocked ?? false,
     site,
     distanceM: distance === null ? null : Math.round(distance),

@@ -1,4 +1,4 @@
-import { isoTime } from '@/domain/dates';
+import { inUtc, isoTime } from '@/domain/dates';
 import { placeOf } from '@/domain/location';
 import type { Place, Stamp } from '@/domain/schemas/location';
 import type { Unit } from '@/domain/schemas/organisation';
@@ -9,16 +9,16 @@ import type { Change } from '../db/change';
  * back to the present, so that the fix keeps its age.
  */
 export function receiveStamp(
-  { now }: Change,
+  { now, at }: Change,
   stamp: Stamp,
   sentAt: string,
   unit: Unit,
 ): { at: string; place: Place } {
   const place = placeOf(stamp, sentAt, unit);
-  const sent = Date.parse(sentAt);
-  const ahead = Math.max(0, sent - now);
+  const sent = inUtc(sentAt);
+  const ahead = Math.max(0, Date.parse(sent) - now);
   if (place.fixedAt !== null && (ahead > 0 || Date.parse(place.fixedAt) > now)) {
     place.fixedAt = isoTime(Math.min(Date.parse(place.fixedAt) - ahead, now));
   }
-  return { at: isoTime(sent - ahead), place };
+  return { at: ahead > 0 ? at : sent, place };
 }
