@@ -5,8 +5,7 @@ import type { Person } from './schemas/organisation';
 type Actor = Pick<Person, 'id' | 'role' | 'unitIds'>;
 
 export const openIssueStatuses: readonly IssueStatus[] = ['open', 'responded', 'reopened'];
-export const isOpenIssue = (issue: Pick<Issue, 'status'>): boolean =>
-  openIssueStatuses.includes(issue.status);
+const isOpenIssue = (issue: Pick<Issue, 'status'>): boolean => openIssueStatuses.includes(issue.status);
 
 export const isOverdue = (issue: Pick<Issue, 'status' | 'dueDate'>, today: string): boolean =>
   isOpenIssue(issue) && issue.dueDate < today;

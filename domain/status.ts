@@ -2,7 +2,7 @@ import { dateIn, shiftDate } from './dates';
 import { Problem } from './problems';
 import type { Audit, AuditStatus } from './schemas/audit';
 
-export const pastStatuses: readonly AuditStatus[] = ['in_review', 'approved', 'rejected'];
+const pastStatuses: readonly AuditStatus[] = ['in_review', 'approved', 'rejected'];
 export const isPast = (audit: Pick<Audit, 'status'>): boolean => pastStatuses.includes(audit.status);
 
 type Progress = Pick<

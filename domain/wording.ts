@@ -1,10 +1,12 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import type { LooseEnds } from './gates';
 import type { AuditStatus } from './schemas/audit';
 import type { RiskGrade, Role } from './schemas/common';
+import type { EvidenceKind } from './schemas/evidence';
 import type { IssueStatus } from './schemas/issue';
 import type { Place } from './schemas/location';
-import type { Question, QuestionType } from './schemas/template';
+import type { ImportField, Question, QuestionType } from './schemas/template';
 
 // The words that screens, notices and reports share.
 
@@ -49,6 +51,22 @@ export const questionTypeLabels: Record<QuestionType, string> = {
   text: 'Text',
 };
 
+export const evidenceKindLabels: Record<EvidenceKind, string> = {
+  photo: 'Photo',
+  video: 'Video',
+  audio: 'Audio',
+};
+
+export const importFieldLabels: Record<ImportField, string> = {
+  section: 'Section',
+  text: 'Question',
+  type: 'Answer type',
+  riskGrade: 'Risk',
+  weight: 'Weight',
+  mandatory: 'Mandatory',
+  evidenceRequired: 'Evidence required',
+};
+
 export const counted = (count: number, singular: string, plural = `${singular}s`): string =>
   `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 
@@ -75,6 +93,9 @@ export function describeScore(result: {
   const failures = counted(result.criticalFailures ?? 0, 'critical failure');
   return `${result.score.toFixed(1)} · Grade ${result.grade} · ${failures}`;
 }
+
+export const describeReceipt = ({ filesExpected, awaitedFiles }: LooseEnds<unknown>): string =>
+  `${(filesExpected - awaitedFiles.length).toLocaleString('en')} of ${counted(filesExpected, 'file')} received`;
 
 export const describeDistance = (metres: number): string =>
   metres < 1000 ? `${Math.round(metres)} m` : `${(metres / 1000).toFixed(1)} km`;

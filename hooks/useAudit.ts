@@ -1,11 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
-import { describeProblem } from '@/domain/problems';
+import { NOT_FOUND } from '@/store/failure';
 import { auditClosed } from '@/store/openAudits';
 import { useAppDispatch, useAppSelector, useFocusedSelector } from './useStore';
 import { useIsOffline } from './useSync';
 import { useWorkspace } from './useWork';
 
-const GONE = { message: describeProblem('not_found') };
 const openScreens = new Map<string, number>();
 
 /** Keeps an audit's view in the store while a screen shows it, and fetches what the phone lacks. */
@@ -38,7 +37,10 @@ export function useOpenAudit(auditId: string): { error: unknown; refetch: () => 
     if (staleAt) fetchAudit();
   }, [fetchAudit, staleAt, isOffline]);
 
-  return { error: isGone ? GONE : error, refetch: isGone ? () => void workspace.sync.now() : fetchAudit };
+  return {
+    error: isGone ? NOT_FOUND : error,
+    refetch: isGone ? () => void workspace.sync.now() : fetchAudit,
+  };
 }
 
 export function useAudit(auditId: string) {

@@ -1,11 +1,7 @@
-import { useCallback } from 'react';
-import { describeProblem } from '@/domain/problems';
 import type { IssueStatus } from '@/domain/schemas/issue';
+import { NOT_FOUND } from '@/store/failure';
 import { localApi } from '@/store/localApi';
-import { noticeShown } from '@/store/sync';
-import { useAppDispatch, useAppSelector, useFocusedSelector } from './useStore';
-
-const GONE = { message: describeProblem('not_found') };
+import { useAppSelector, useFocusedSelector } from './useStore';
 
 const useLatest = <Argument>(argument: Argument) => ({
   version: useFocusedSelector((state) => state.sync.dataVersion),
@@ -27,11 +23,5 @@ export const useLocalUnits = () => useAppSelector((state) => selectUnits(state).
 
 export function useIssue(id: string) {
   const { currentData, error, refetch } = localApi.useIssueQuery(id);
-  return { data: currentData ?? undefined, error: currentData === null ? GONE : error, refetch };
-}
-
-export function useIncomingNotice() {
-  const dispatch = useAppDispatch();
-  const notice = useAppSelector((state) => state.sync.incomingNotice);
-  return { notice, dismiss: useCallback(() => void dispatch(noticeShown(null)), [dispatch]) };
+  return { data: currentData ?? undefined, error: currentData === null ? NOT_FOUND : error, refetch };
 }

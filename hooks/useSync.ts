@@ -1,6 +1,9 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { session } from '@/services/session';
-import { useAppSelector, useFocusedSelector } from './useStore';
+import { store } from '@/store';
+import { adminApi, adminLists } from '@/store/adminApi';
+import { noticeShown } from '@/store/sync';
+import { useAppDispatch, useAppSelector, useFocusedSelector } from './useStore';
 
 export const useLink = () => useAppSelector((state) => state.sync.link);
 
@@ -9,6 +12,7 @@ export const useIsOffline = (): boolean =>
 
 async function syncNow(): Promise<void> {
   const { sync } = session.workspace;
+  store.dispatch(adminApi.util.invalidateTags([...adminLists]));
   await sync.now();
   if (!sync.state.failure) void sync.uploadNow();
 }
@@ -40,3 +44,9 @@ export const useHasExpired = (): boolean =>
   useAppSelector(({ sync }) => sync.link.failure?.code === 'expired');
 
 export const useBlockedBy = () => useAppSelector(({ sync }) => sync.link.blockedBy);
+
+export function useIncomingNotice() {
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector((state) => state.sync.incomingNotice);
+  return { notice, dismiss: useCallback(() => void dispatch(noticeShown(null)), [dispatch]) };
+}

@@ -4,6 +4,7 @@ import type { User } from '@/domain/schemas/organisation';
 import { baseUrlFor } from './api/address';
 import { ApiClient } from './api/client';
 import { LinkError } from './api/errors';
+import { noContent } from './api/reply';
 import { findEntryPoint, signInAt } from './api/signIn';
 import { Transport } from './api/transport';
 import { Database } from './db/database';
@@ -16,7 +17,6 @@ import { deviceFetch } from './device/http';
 import { locator } from './device/locator';
 import { openMediaFolder } from './device/media';
 import { openTokenStore } from './device/tokens';
-import { noContent } from './sync/requests';
 import { openWorkspace, type Workspace } from './workspace';
 
 export interface Profile {

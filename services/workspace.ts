@@ -15,7 +15,8 @@ import type { WorkContext } from './work/context';
 import { discardDraft, readDraft, saveDraft } from './work/drafts';
 import { addEvidence, deleteEvidence } from './work/evidence';
 import { raiseIssue, respondToIssue } from './work/issues';
-import { discardItems, markNoticesRead, retryItems } from './work/queue';
+import { markNoticesRead } from './work/notices';
+import { discardItems, retryItems } from './work/queue';
 import { Stamper } from './work/stamper';
 
 export interface WorkspaceParts {
@@ -89,4 +90,3 @@ export async function openWorkspace(parts: WorkspaceParts) {
 }
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
-export type Work = Workspace['work'];

@@ -1,9 +1,8 @@
 import { health, type PasswordChange } from '@/domain/schemas/auth';
-import { readReply } from '@/services/api/reply';
+import { noContent, readReply } from '@/services/api/reply';
 import { systemClock } from '@/services/device/clock';
 import { reportsNetwork } from '@/services/device/connectivity';
 import { session } from '@/services/session';
-import { noContent } from '@/services/sync/requests';
 import { failureOf } from './failure';
 import { serverApi } from './serverApi';
 

@@ -5,6 +5,7 @@ import { readPeople, readUnits } from '@/services/db/serverCopy';
 import { session } from '@/services/session';
 import type { Draft } from '@/services/work/drafts';
 import * as lists from '@/services/work/lists';
+import { listUnreadNotices } from '@/services/work/notices';
 import { resultOf, type Failure } from './failure';
 
 type Read<Data, Argument> = (sql: Sql, me: User, argument: Argument) => Promise<Data>;
@@ -37,7 +38,7 @@ export const localApi = createApi({
       issue: reading((sql, me, id: string) => lists.readIssueView(sql, id, me)),
       people: reading(readPeople),
       units: reading(readUnits),
-      notices: reading(lists.listUnreadNotices),
+      notices: reading(listUnreadNotices),
       draft: build.query<Draft, { draftKey: string; unitId: string }>({
         queryFn: ({ draftKey, unitId }) => resultOf(() => session.workspace.work.readDraft(draftKey, unitId)),
         providesTags: ['data'],

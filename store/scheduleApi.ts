@@ -1,5 +1,5 @@
 import { audit, type Audit, type ScheduleInput } from '@/domain/schemas/audit';
-import { saveRequest, type Saving } from './adminApi';
+import { saveRequest, type Saving } from './saving';
 import { serverApi } from './serverApi';
 
 export const scheduleApi = serverApi.injectEndpoints({

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CardList } from '@/components/shell/CardList';
 import {
   EmptyState,
   Fab,
@@ -38,16 +38,12 @@ export function AdminList<Item extends { id: string }>(props: Props<Item>) {
               <View className="px-4 pb-1.5 pt-4">
                 <SearchBox label={`Search ${plural}`} value={search} onChangeText={setSearch} />
               </View>
-              <FlashList
-                data={items.filter((item) => matchesSearch(search, ...textsOf(item)))}
-                keyExtractor={(item) => item.id}
-                keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={{ disabled: true }}
-                renderItem={({ item }) => <View className="px-4 py-1.5">{cardOf(item)}</View>}
-                ListEmptyComponent={
-                  <EmptyState icon="search-outline" title="No matches" message="Try other words." />
-                }
-                ListFooterComponent={<View className="h-24" />}
+              <CardList
+                isUnderFab
+                items={items.filter((item) => matchesSearch(search, ...textsOf(item)))}
+                keyOf={(item) => item.id}
+                cardOf={cardOf}
+                empty={<EmptyState icon="search-outline" title="No matches" message="Try other words." />}
               />
               <Fab {...add} />
             </>

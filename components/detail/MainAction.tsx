@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner, Button } from '@/components/ui';
+import { Banner, Button, useAttempt } from '@/components/ui';
 import { assignmentOf } from '@/domain/access';
 import type { Audit } from '@/domain/schemas/audit';
 import { startWindowOf } from '@/domain/status';
@@ -10,7 +10,6 @@ import { useSignedIn, useToday } from '@/hooks/useSession';
 import { useWork } from '@/hooks/useWork';
 import type { NextAction } from './nextAction';
 import { RejectDialog } from './reasonDialogs';
-import { useAttempt } from './useAttempt';
 
 function Respond({ audit }: { audit: Audit }) {
   const { user } = useSignedIn();

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { Banner } from '@/components/ui';
+import { groupBy } from '@/domain/groupBy';
 import { counted } from '@/domain/wording';
 import type { AuditView } from '@/services/work/views';
 
@@ -8,14 +9,11 @@ export function Refusals({ view: { audit, template, refusals } }: { view: AuditV
   const whole = refusals[audit.id];
   const lines = (template?.sections ?? []).flatMap(({ id, title, questions }) => {
     const refused = questions.filter((question) => refusals[question.id]);
-    const reasons = new Set(refused.map((question) => refusals[question.id]?.detail));
-    const onQuestions = [...reasons].map((reason) => {
-      const alike = refused.filter((question) => refusals[question.id]?.detail === reason);
-      return {
-        message: `The server refused work on ${counted(alike.length, 'question')} in “${title}”. ${reason}`,
-        query: `sectionId=${id}&questionId=${alike[0]?.id}`,
-      };
-    });
+    const byReason = groupBy(refused, (question) => refusals[question.id]?.detail);
+    const onQuestions = [...byReason].map(([reason, alike]) => ({
+      message: `The server refused work on ${counted(alike.length, 'question')} in “${title}”. ${reason}`,
+      query: `sectionId=${id}&questionId=${alike[0]?.id}`,
+    }));
     const submission = refusals[id];
     if (!submission) return onQuestions;
     const message = `The server refused the submission of “${title}”. ${submission.detail}`;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Banner, Button, Card, Text } from '@/components/ui';
+import { Banner, Button, Card, Text, useAttempt } from '@/components/ui';
 import { manages } from '@/domain/access';
 import type { Audit, RescheduleRequest } from '@/domain/schemas/audit';
 import { isPast } from '@/domain/status';
@@ -8,7 +8,6 @@ import { useDecideReschedule } from '@/hooks/detail/mutations';
 import { usePersonName } from '@/hooks/useNames';
 import { useSignedIn } from '@/hooks/useSession';
 import { useIsOffline } from '@/hooks/useSync';
-import { useAttempt } from './useAttempt';
 
 function Decision({ request: { auditId, id } }: { request: RescheduleRequest }) {
   const isOffline = useIsOffline();

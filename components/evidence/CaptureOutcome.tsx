@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, ConfirmDialog, errorMessage } from '@/components/ui';
+import { evidenceKindLabels } from '@/domain/wording';
 import type { CaptureSession, CaptureState, Outcome } from '@/services/device/captureSession';
-import { describeSeconds, kindLabels } from './wording';
+import { describeSeconds } from './wording';
 
 function OutcomeBanner({ outcome }: { outcome: Outcome }) {
   if ('error' in outcome)
@@ -13,7 +14,7 @@ function OutcomeBanner({ outcome }: { outcome: Outcome }) {
     return <Banner tone="warning" message={`The recording was interrupted. Its first ${length} is saved.`} />;
   }
   const limit = outcome.ending === 'limit' ? ` at its limit of ${length}` : '';
-  return <Banner tone="success" message={`${kindLabels[kind]} saved${limit}`} />;
+  return <Banner tone="success" message={`${evidenceKindLabels[kind]} saved${limit}`} />;
 }
 
 export function DiscardCaptureDialog(props: { onConfirm: () => void; onClose: () => void }) {

@@ -1,10 +1,10 @@
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, IconButton, Text } from '@/components/ui';
+import { evidenceKindLabels } from '@/domain/wording';
 import type { EvidenceView } from '@/services/work/views';
 import { EvidenceFacts } from './EvidenceFacts';
 import { EvidenceMedia } from './EvidenceMedia';
-import { kindLabels } from './wording';
 
 interface Props {
   items: readonly EvidenceView[];
@@ -18,7 +18,7 @@ export function EvidenceViewer({ items, openId, onOpen }: Props) {
   const index = items.findIndex(({ id }) => id === openId);
   const [previous, item, next] = [items[index - 1], items[index], items[index + 1]];
   if (!item) return null;
-  const title = `${kindLabels[item.kind]} ${index + 1} of ${items.length}`;
+  const title = `${evidenceKindLabels[item.kind]} ${index + 1} of ${items.length}`;
   const close = () => onOpen(undefined);
 
   return (

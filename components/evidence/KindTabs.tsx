@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { evidenceKinds, type EvidenceKind } from '@/domain/schemas/evidence';
-import { kindLabels } from './wording';
+import { evidenceKindLabels } from '@/domain/wording';
 
 interface Props {
   value: EvidenceKind;
@@ -23,7 +23,7 @@ export function KindTabs({ value, onChange, disabled }: Props) {
         >
           <View className={`rounded-full px-4 py-2 ${kind === value ? 'bg-inverse' : ''}`}>
             <Text variant="label" color={kind === value ? 'ink' : 'inverse'}>
-              {kindLabels[kind]}
+              {evidenceKindLabels[kind]}
             </Text>
           </View>
         </Pressable>

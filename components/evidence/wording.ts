@@ -1,8 +1,6 @@
 import type { IconName } from '@/components/ui';
 import type { EvidenceKind } from '@/domain/schemas/evidence';
 
-export const kindLabels: Record<EvidenceKind, string> = { photo: 'Photo', video: 'Video', audio: 'Audio' };
-
 export const kindIcons: Record<EvidenceKind, IconName> = {
   photo: 'image-outline',
   video: 'videocam-outline',

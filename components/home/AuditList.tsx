@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { CardList } from '@/components/shell/CardList';
 import { ErrorState, Loading, SectionHeading } from '@/components/ui';
 import { useToday } from '@/hooks/useSession';
-import { useLink, usePullToSync, useSyncNow } from '@/hooks/useSync';
+import { useLink, useSyncNow } from '@/hooks/useSync';
 import type { AuditListing } from '@/services/work/views';
 import { AuditCard } from './AuditCard';
 import { rowsByDay, type Row } from './rows';
@@ -30,28 +29,22 @@ function Emptiness({ children }: { children: ReactElement }) {
   );
 }
 
-const renderRow = ({ item }: { item: Row }) => (
-  <View className="px-4 py-1.5">
-    {typeof item === 'string' ? <SectionHeading title={item} /> : <AuditCard {...item} />}
-  </View>
-);
+const cardOf = (row: Row) =>
+  typeof row === 'string' ? <SectionHeading title={row} /> : <AuditCard {...row} />;
 
 export function AuditList({ listings, isNewestFirst = false, whenEmpty, onEndReached }: Props) {
   const today = useToday();
-  const pullToSync = usePullToSync();
   const rows = useMemo(() => rowsByDay(listings, today, isNewestFirst), [listings, today, isNewestFirst]);
 
   return (
-    <FlashList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => (typeof row === 'string' ? row : row.audit.id)}
-      getItemType={(row) => typeof row}
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...pullToSync}
+    <CardList
+      isUnderFab
+      items={rows}
+      cardOf={cardOf}
+      keyOf={(row) => (typeof row === 'string' ? row : row.audit.id)}
+      kindOf={(row) => typeof row}
       onEndReached={onEndReached}
-      ListEmptyComponent={<Emptiness>{whenEmpty}</Emptiness>}
-      ListFooterComponent={<View className="h-24" />}
+      empty={<Emptiness>{whenEmpty}</Emptiness>}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { Row } from './rows';
+import type { Row } from '@/components/shell/mixedRows';
 import { Card, riskTone, Text } from '@/components/ui';
 import { describeDate } from '@/domain/wording';
 import { usePersonName, useUnitName } from '@/hooks/useNames';

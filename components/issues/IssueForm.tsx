@@ -8,6 +8,7 @@ import {
   Card,
   ConfirmDialog,
   FormDate,
+  FormFailure,
   FormSelect,
   FormText,
   optionsOf,
@@ -16,7 +17,6 @@ import {
   Text,
   useSchemaForm,
 } from '@/components/ui';
-import { FormFailure } from '@/components/ui/form/FormFailure';
 import { shiftDate } from '@/domain/dates';
 import type { Audit } from '@/domain/schemas/audit';
 import { issueFields } from '@/domain/schemas/issue';

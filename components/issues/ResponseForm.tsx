@@ -1,8 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, Card, FormText, QueryState, Screen, submitterOf, useSchemaForm } from '@/components/ui';
-import { FormFailure } from '@/components/ui/form/FormFailure';
+import {
+  Button,
+  Card,
+  FormFailure,
+  FormText,
+  QueryState,
+  Screen,
+  submitterOf,
+  useSchemaForm,
+} from '@/components/ui';
 import { responseInput, type ResponseKind } from '@/domain/schemas/issue';
 import { useKeptDraft } from '@/hooks/issues/useKeptDraft';
 import { useDraft } from '@/hooks/useLists';

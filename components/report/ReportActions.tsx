@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { useAttempt } from '@/components/detail/useAttempt';
-import { Banner, Button, Text } from '@/components/ui';
+import { Banner, Button, Text, useAttempt } from '@/components/ui';
 import { useSharePdf } from '@/hooks/report/useSharePdf';
 import { usePersonName } from '@/hooks/useNames';
 import { useIsOffline, usePendingCount } from '@/hooks/useSync';

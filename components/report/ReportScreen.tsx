@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { issueRow } from '@/components/issues/IssueCard';
 import { CardList } from '@/components/shell/CardList';
-import { headed, mixedRows, type Row } from '@/components/issues/rows';
+import { headed, mixedRows, type Row } from '@/components/shell/mixedRows';
 import { Card, ProgressBar, Screen, Text } from '@/components/ui';
 import type { Score } from '@/domain/scoring';
 import { describeScore } from '@/domain/wording';

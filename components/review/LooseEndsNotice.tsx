@@ -1,9 +1,6 @@
 import { Banner } from '@/components/ui';
 import type { LooseEnds } from '@/domain/gates';
-import { counted } from '@/domain/wording';
-
-export const describeReceipt = ({ filesExpected, awaitedFiles }: LooseEnds<unknown>): string =>
-  `${(filesExpected - awaitedFiles.length).toLocaleString('en')} of ${counted(filesExpected, 'file')} received`;
+import { counted, describeReceipt } from '@/domain/wording';
 
 /** What holds up an approval. It draws nothing when nothing does. */
 export function LooseEndsNotice({ ends }: { ends: LooseEnds<unknown> }) {

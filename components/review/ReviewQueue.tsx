@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { issueRow } from '@/components/issues/IssueCard';
 import { CardList } from '@/components/shell/CardList';
-import { headed, mixedRows, type Row } from '@/components/issues/rows';
 import { describeChecklist, resultTone } from '@/components/report/result';
+import { headed, mixedRows, type Row } from '@/components/shell/mixedRows';
 import { Card, Chip, EmptyState, QueryState, Screen, Text } from '@/components/ui';
 import { needsReassignment, nextStepOf } from '@/domain/status';
 import { auditStatusLabels, describeScore } from '@/domain/wording';

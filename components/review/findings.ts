@@ -1,9 +1,10 @@
+import type { HeldAudit } from '@/components/report/result';
 import type { Tone } from '@/components/ui';
 import { isCriticalFailure, isFailure } from '@/domain/answers';
+import { groupBy } from '@/domain/groupBy';
 import type { Place } from '@/domain/schemas/location';
 import type { Question } from '@/domain/schemas/template';
 import type { AnswerView, EvidenceView } from '@/services/work/views';
-import type { HeldAudit } from '@/components/report/result';
 
 /** A question with all that was recorded on it. */
 interface Recorded {
@@ -76,9 +77,7 @@ const flags: Flag[] = [
 ];
 
 export function reviewedSectionsOf({ template, answers, evidence }: HeldAudit) {
-  const evidenceOn = new Map<string | null, EvidenceView[]>();
-  for (const item of evidence)
-    evidenceOn.set(item.questionId, [...(evidenceOn.get(item.questionId) ?? []), item]);
+  const evidenceOn = groupBy(evidence, (item) => item.questionId);
 
   return template.sections.map((section, sectionIndex) => ({
     title: section.title,

@@ -1,6 +1,6 @@
 import { EvidenceStrip } from '@/components/evidence/EvidenceStrip';
 import { issueRow } from '@/components/issues/IssueCard';
-import { headed, type Row } from '@/components/issues/rows';
+import { headed, type Row } from '@/components/shell/mixedRows';
 import { Card, Text } from '@/components/ui';
 import type { LogEntry } from '@/domain/schemas/audit';
 import { describeMoment } from '@/components/shell/moment';

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { CardList } from '@/components/shell/CardList';
 import {
   Banner,
   Button,
@@ -8,9 +8,9 @@ import {
   Chip,
   ConfirmDialog,
   EmptyState,
-  errorMessage,
   Screen,
   Text,
+  useAttempt,
 } from '@/components/ui';
 import { counted } from '@/domain/wording';
 import { useQueue, useSyncNow } from '@/hooks/useSync';
@@ -64,15 +64,10 @@ export function PendingUploads() {
   const work = useWork();
   const syncNow = useSyncNow();
   const [discarding, setDiscarding] = useState<QueueItem>();
-  const [failure, setFailure] = useState<string>();
+  const { failure, attempt } = useAttempt();
 
   async function retry(keys?: string[]) {
-    try {
-      setFailure(undefined);
-      await work.retryItems(keys);
-    } catch (error) {
-      setFailure(errorMessage(error));
-    }
+    await attempt(() => work.retryItems(keys))();
     await syncNow();
   }
 
@@ -90,12 +85,11 @@ export function PendingUploads() {
       }
     >
       {failure !== undefined && <Banner flush tone="danger" message={failure} />}
-      <FlashList
-        data={items}
-        keyExtractor={({ key }) => key}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <View className="gap-2 px-4 pb-1.5 pt-4">
+      <CardList
+        items={items}
+        keyOf={({ key }) => key}
+        header={
+          <>
             <StorageWarning />
             {total > 0 && (
               <Text variant="small" color="muted">
@@ -103,18 +97,12 @@ export function PendingUploads() {
                 {total > items.length && ` The first ${items.length} are listed.`}
               </Text>
             )}
-          </View>
+          </>
         }
-        renderItem={({ item }) => (
-          <View className="px-4 py-1.5">
-            <PendingItem
-              item={item}
-              onRetry={() => retry([item.key])}
-              onDiscard={() => setDiscarding(item)}
-            />
-          </View>
+        cardOf={(item) => (
+          <PendingItem item={item} onRetry={() => retry([item.key])} onDiscard={() => setDiscarding(item)} />
         )}
-        ListEmptyComponent={
+        empty={
           <EmptyState
             icon="cloud-done-outline"
             title="Everything has been sent"

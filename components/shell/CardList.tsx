@@ -11,10 +11,14 @@ interface Props<Item> {
   cardOf: (item: Item) => ReactElement;
   header?: ReactElement;
   empty?: ReactElement;
+  /** Lets the last card scroll clear of a floating button. */
+  isUnderFab?: boolean;
+  onEndReached?: () => void;
 }
 
 /** Any number of cards, for a screen that does not scroll by itself. Pulling it down syncs. */
-export function CardList<Item>({ items, keyOf, kindOf, cardOf, header, empty }: Props<Item>) {
+export function CardList<Item>(props: Props<Item>) {
+  const { items, keyOf, kindOf, cardOf, header, empty, isUnderFab, onEndReached } = props;
   const pullToSync = usePullToSync();
   return (
     <FlashList
@@ -28,7 +32,8 @@ export function CardList<Item>({ items, keyOf, kindOf, cardOf, header, empty }: 
       renderItem={({ item }) => <View className="px-4 py-1.5">{cardOf(item)}</View>}
       ListHeaderComponent={header ? <View className="gap-3 px-4 pb-1.5 pt-4">{header}</View> : undefined}
       ListEmptyComponent={empty}
-      ListFooterComponent={<View className="h-3" />}
+      ListFooterComponent={<View className={isUnderFab ? 'h-24' : 'h-3'} />}
+      onEndReached={onEndReached}
     />
   );
 }

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { Banner } from '@/components/ui';
-import { useIncomingNotice } from '@/hooks/useLists';
-import { useHasExpired, useIsOffline, useLink } from '@/hooks/useSync';
+import { useHasExpired, useIncomingNotice, useIsOffline, useLink } from '@/hooks/useSync';
 
 const NOTICE_SHOWN_MS = 8_000;
 

@@ -1,19 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { View } from 'react-native';
-import { Banner, Button, Card, EmptyState, errorMessage, QueryState, Screen, Text } from '@/components/ui';
+import { Banner, Button, Card, EmptyState, QueryState, Screen, Text, useAttempt } from '@/components/ui';
 import type { Notice } from '@/domain/schemas/pull';
 import { useNotices } from '@/hooks/useLists';
 import { useWork } from '@/hooks/useWork';
+import { CardList } from './CardList';
 import { describeMoment } from './moment';
 
 export function NoticeList() {
   const notices = useNotices();
   const work = useWork();
-  const [failure, setFailure] = useState<string>();
-  const markRead = (read: Notice[]) =>
-    work.markNoticesRead(read.map(({ id }) => id)).catch((error: unknown) => setFailure(errorMessage(error)));
+  const { failure, attempt } = useAttempt();
+  const markRead = (read: Notice[]) => attempt(() => work.markNoticesRead(read.map(({ id }) => id)))();
 
   function open(notice: Notice) {
     void markRead([notice]);
@@ -25,6 +22,7 @@ export function NoticeList() {
   return (
     <Screen
       scroll={false}
+      className="pt-2.5"
       footer={
         unread.length > 0 && (
           <Button variant="secondary" label="Mark all as read" onPress={() => markRead(unread)} />
@@ -34,22 +32,18 @@ export function NoticeList() {
       {failure !== undefined && <Banner flush tone="danger" message={failure} />}
       <QueryState query={notices}>
         {(data) => (
-          <FlashList
-            data={data}
-            keyExtractor={({ id }) => id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingVertical: 10 }}
-            renderItem={({ item }) => (
-              <View className="px-4 py-1.5">
-                <Card stripe="info" onPress={() => open(item)}>
-                  <Text>{item.text}</Text>
-                  <Text variant="small" color="muted">
-                    {describeMoment(item.createdAt)}
-                  </Text>
-                </Card>
-              </View>
+          <CardList
+            items={data}
+            keyOf={({ id }) => id}
+            cardOf={(notice) => (
+              <Card stripe="info" onPress={() => open(notice)}>
+                <Text>{notice.text}</Text>
+                <Text variant="small" color="muted">
+                  {describeMoment(notice.createdAt)}
+                </Text>
+              </Card>
             )}
-            ListEmptyComponent={
+            empty={
               <EmptyState
                 icon="notifications-outline"
                 title="No unread notices"

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { Banner, Button, errorMessage, Screen } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { Banner, Button, Screen, useAttempt } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useSync';
 
 interface Props {
@@ -12,11 +12,11 @@ interface Props {
 /** A summary, and under it the button that cannot be taken back. */
 export function SubmitPage({ label, onSubmit, children }: Props) {
   const isOffline = useIsOffline();
-  const [error, setError] = useState<unknown>();
+  const { failure, attempt } = useAttempt();
   const footer = (
     <>
-      {error !== undefined && <Banner tone="danger" message={errorMessage(error)} />}
-      <Button label={label} icon="lock-closed-outline" onPress={() => onSubmit().catch(setError)} />
+      {failure !== undefined && <Banner tone="danger" message={failure} />}
+      <Button label={label} icon="lock-closed-outline" onPress={attempt(onSubmit)} />
       {/* Where the button that led here was, so that a double tap seals nothing. */}
       <Button label="Not yet" variant="quiet" onPress={router.back} />
     </>

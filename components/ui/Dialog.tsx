@@ -1,12 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner } from './Banner';
-import { Button } from './Button';
-import { errorMessage } from './errorMessage';
 import { Text } from './Text';
 
-interface DialogProps {
+interface Props {
   title: string;
   /** Android's back button, or Escape. A tap outside does nothing, so that typed text is not lost to a slip. */
   onClose: () => void;
@@ -16,7 +13,7 @@ interface DialogProps {
 }
 
 /** Open for as long as it is mounted. Never put one inside another: iOS cannot close both at once. */
-export function Dialog({ title, onClose, children, actions }: DialogProps) {
+export function Dialog({ title, onClose, children, actions }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -48,53 +45,5 @@ export function Dialog({ title, onClose, children, actions }: DialogProps) {
         </KeyboardAvoidingView>
       </View>
     </Modal>
-  );
-}
-
-interface ConfirmProps {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  danger?: boolean;
-  /** The dialog closes once this has succeeded, and shows why if it fails. */
-  onConfirm: () => unknown;
-  onClose: () => void;
-}
-
-export function ConfirmDialog({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  danger,
-  onConfirm,
-  onClose,
-}: ConfirmProps) {
-  const [failure, setFailure] = useState<string>();
-
-  async function confirm() {
-    try {
-      await onConfirm();
-      onClose();
-    } catch (error) {
-      setFailure(errorMessage(error));
-    }
-  }
-
-  return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      actions={
-        <>
-          <Button variant="secondary" label={cancelLabel} onPress={onClose} />
-          <Button variant={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={confirm} />
-        </>
-      }
-    >
-      <Text color="muted">{message}</Text>
-      {failure !== undefined && <Banner tone="danger" message={failure} />}
-    </Dialog>
   );
 }

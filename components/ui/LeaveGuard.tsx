@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { ConfirmDialog } from './Dialog';
+import { ConfirmDialog } from './ConfirmDialog';
 import { useUnloadWarning } from './useUnloadWarning';
 
 /** Asks before the screen is left while `when` holds. */

@@ -12,17 +12,14 @@ export function TileGrid({ children }: { children: ReactNode }) {
 interface Props {
   icon: IconName;
   label: string;
-  /** A figure, for a tile that reports one. */
-  value?: string;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
-export function Tile({ icon, label, value, onPress }: Props) {
+export function Tile({ icon, label, onPress }: Props) {
   return (
     <View className="w-1/2 p-1.5 md:w-1/4">
       <Card onPress={onPress} className="grow items-center">
         <Icon name={icon} size={32} color="primary" />
-        {value !== undefined && <Text variant="title">{value}</Text>}
         <Text variant="label" color="muted" className="max-w-full text-center">
           {label}
         </Text>

@@ -101,7 +101,6 @@ const sectionSubmission = z.object({
   submittedBy: z.string(),
   submittedAt: z.string(),
 });
-export type SectionSubmission = z.infer<typeof sectionSubmission>;
 
 const takenStep = z.object({
   step: z.string(),
@@ -110,7 +109,6 @@ const takenStep = z.object({
   note: z.string().nullable(),
   overrideReason: z.string().nullable(),
 });
-export type TakenStep = z.infer<typeof takenStep>;
 
 export const audit = z.object({
   id: z.string(),

@@ -1,6 +1,6 @@
 import type { OrganisationPatch } from '@/domain/schemas/organisation';
+import { useSaver, useSynced } from '@/hooks/useSaver';
 import { adminApi } from '@/store/adminApi';
-import { useSaver, useSynced } from './useSaver';
 
 export const useSaveUser = (id?: string) => useSaver(adminApi.useSaveUserMutation()[0], id);
 export const useSaveUnit = (id?: string) => useSaver(adminApi.useSaveUnitMutation()[0], id);

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { describeProblem } from '@/domain/problems';
 import { adminApi } from '@/store/adminApi';
+import { NOT_FOUND } from '@/store/failure';
 
 // Others change these too, so each visit asks the server again.
 const afresh = { refetchOnMountOrArgChange: true };
@@ -25,7 +25,7 @@ interface ListQuery<Item> {
 
 function itemOf<Item extends { id: string }>({ data, error, refetch }: ListQuery<Item>, id: string) {
   const item = data?.find((candidate) => candidate.id === id);
-  return { data: item, error: data && !item ? { message: describeProblem('not_found') } : error, refetch };
+  return { data: item, error: data && !item ? NOT_FOUND : error, refetch };
 }
 
 export const useUser = (id: string) => itemOf(adminApi.useUsersQuery(), id);

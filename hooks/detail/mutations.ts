@@ -1,5 +1,5 @@
+import { useSynced } from '@/hooks/useSaver';
 import { auditApi } from '@/store/auditApi';
-import { useSynced } from '../admin/useSaver';
 
 export const useRequestReschedule = () => useSynced(auditApi.useRequestRescheduleMutation()[0]);
 export const useDecideReschedule = () => useSynced(auditApi.useDecideRescheduleMutation()[0]);

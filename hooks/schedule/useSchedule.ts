@@ -2,9 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { Audit } from '@/domain/schemas/audit';
 import type { Unit, User } from '@/domain/schemas/organisation';
 import type { TemplateSummary } from '@/domain/schemas/template';
+import { useSaver } from '@/hooks/useSaver';
 import { scheduleApi } from '@/store/scheduleApi';
 import { useChecklist, useChecklists, useUnits, useUsers } from '../admin/queries';
-import { useSaver } from '../admin/useSaver';
 
 export interface ScheduleDraft {
   units: Unit[];

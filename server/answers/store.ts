@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { Checklist } from '@/domain/checklist';
+import { groupBy } from '@/domain/groupBy';
 import { placeOf } from '@/domain/location';
 import { unpackAnswer } from '@/domain/packedAnswers';
 import type { Answer } from '@/domain/schemas/answer';
-import { groupBy } from '../db/rows';
 import type { Db } from '../db/tables';
 
 /** An answer's id is a version 8 UUID made from its audit and its question. */

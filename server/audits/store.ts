@@ -1,8 +1,8 @@
 import type { Updateable } from 'kysely';
+import { groupBy } from '@/domain/groupBy';
 import type { Assignment, Audit } from '@/domain/schemas/audit';
 import { statusOf } from '@/domain/status';
 import type { Change } from '../db/change';
-import { groupBy } from '../db/rows';
 import type { Db, Tables } from '../db/tables';
 
 export interface StoredAudit {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { dateIn, isoTime } from '@/domain/dates';
+import { groupBy } from '@/domain/groupBy';
 import { openIssueStatuses } from '@/domain/issues';
 import type { Dashboard } from '@/domain/schemas/dashboard';
 import type { Organisation } from '@/domain/schemas/organisation';
@@ -67,8 +68,7 @@ async function unitFigures(db: Db, { id: orgId, gradeBands }: Organisation): Pro
   const units = await db.selectFrom('units').select(['id', 'name']).where('orgId', '=', orgId).execute();
 
   const totalOf = new Map(totals.map((total) => [total.unitId, total]));
-  const latestOf = new Map(units.map(({ id }) => [id, [] as typeof latest]));
-  for (const audit of latest) latestOf.get(audit.unitId)?.push(audit);
+  const latestOf = groupBy(latest, (audit) => audit.unitId);
   const { compare } = new Intl.Collator('en', { numeric: true });
   return units
     .sort((a, b) => compare(a.name, b.name) || compare(a.id, b.id))

@@ -1,15 +1,5 @@
 import { Problem } from '@/domain/problems';
 
-export function groupBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(keyOf(row));
-    if (group) group.push(row);
-    else groups.set(keyOf(row), [row]);
-  }
-  return groups;
-}
-
 // Keeps the widest row's parameters under SQLite's limit of 32,766 a statement.
 const ROWS_PER_STATEMENT = 1000;
 

@@ -1,5 +1,6 @@
 import { Problem } from '@/domain/problems';
 import { importFields, type ImportField } from '@/domain/schemas/template';
+import { importFieldLabels } from '@/domain/wording';
 import { isFilled, keyOf, quoted, type Cell, type Row } from './table';
 
 /** Headings chosen by the user. An empty one leaves the field to its default. */
@@ -7,16 +8,6 @@ export type NamedColumns = Partial<Record<ImportField, string>>;
 export type Columns = Partial<Record<ImportField, number>> & { text: number };
 
 export const ROWS_SEARCHED = 50;
-
-export const fieldLabels: Record<ImportField, string> = {
-  section: 'section',
-  text: 'question',
-  type: 'answer type',
-  riskGrade: 'risk',
-  weight: 'weight',
-  mandatory: 'mandatory',
-  evidenceRequired: 'evidence required',
-};
 
 // Each field's sure names, then those that count only when no sure one is there.
 const usualNames: Record<ImportField, [sure: RegExp, likely: RegExp]> = {
@@ -110,7 +101,7 @@ export function columnsOf(header: Header, named: NamedColumns): Columns {
       const rivals = candidates.slice(0, 5).map((column) => quoted(header.row.cells[column] ?? ''));
       throw new Problem(
         'invalid_value',
-        `The columns ${rivals.join(' and ')} could each be the ${fieldLabels[field]} column. Rename one, or name the one to use.`,
+        `The columns ${rivals.join(' and ')} could each be the ${importFieldLabels[field].toLowerCase()} column. Rename one, or name the one to use.`,
       );
     }
     if (candidates[0] !== undefined) columns[field] = candidates[0];

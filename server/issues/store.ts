@@ -1,7 +1,8 @@
+import { groupBy } from '@/domain/groupBy';
 import type { Issue } from '@/domain/schemas/issue';
 import type { Caller } from '../auth/caller';
 import type { Change } from '../db/change';
-import { found, groupBy } from '../db/rows';
+import { found } from '../db/rows';
 import type { Db, Tables } from '../db/tables';
 import { evidenceOfIssues } from '../evidence/store';
 import { issuesVisibleTo } from './visibility';

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { checklistOf } from '@/domain/checklist';
+import { groupBy } from '@/domain/groupBy';
 import { mergePacked, packAnswer } from '@/domain/packedAnswers';
 import type { Work } from '@/domain/schemas/pull';
 import { isPast } from '@/domain/status';
@@ -8,7 +9,6 @@ import { placeOn } from '../audits/access';
 import type { StoredAudit } from '../audits/store';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
-import { groupBy } from '../db/rows';
 import type { Db } from '../db/tables';
 import { evidenceOfAudits } from '../evidence/store';
 import type { Cursor } from './cursor';

@@ -1,7 +1,7 @@
 import { palette } from '@/constants/palette';
 import { indexAnswers, isAnswered, isCriticalFailure, isFailure } from '@/domain/answers';
+import { groupBy } from '@/domain/groupBy';
 import type { Answer, HistoryEntry } from '@/domain/schemas/answer';
-import type { Evidence } from '@/domain/schemas/evidence';
 import type { Question } from '@/domain/schemas/template';
 import { describePlace, describeValue, riskLabels } from '@/domain/wording';
 import { NUMBER_WIDTH, printEvidence } from './evidence';
@@ -59,10 +59,7 @@ function printAnswer(flow: Flow, report: Report, question: Question, answer: Ans
 
 export async function printAnswers(flow: Flow, report: Report): Promise<void> {
   const answers = indexAnswers(report.audit.answers);
-  const evidence = new Map<string | null, Evidence[]>();
-  for (const item of report.audit.evidence) {
-    evidence.set(item.questionId, [...(evidence.get(item.questionId) ?? []), item]);
-  }
+  const evidence = groupBy(report.audit.evidence, (item) => item.questionId);
 
   flow.heading('Answers');
   for (const [index, { title, questions }] of report.template.sections.entries()) {

@@ -1,6 +1,6 @@
 import { palette } from '@/constants/palette';
 import type { Evidence } from '@/domain/schemas/evidence';
-import { describeCoordinates, describePlace } from '@/domain/wording';
+import { describeCoordinates, describePlace, evidenceKindLabels } from '@/domain/wording';
 import { note, type Content, type Flow } from './flow';
 import { PHOTO_WIDTH, photoOf } from './photo';
 import type { Report } from './reportData';
@@ -9,13 +9,11 @@ import { placeColour } from './tones';
 /** The width of the column that numbers questions and issues. */
 export const NUMBER_WIDTH = 30;
 
-const kindLabels = { photo: 'Photo', video: 'Video', audio: 'Audio' };
-
 export function describeFile(report: Report, item: Evidence): Content[] {
   const size = `${Math.ceil(item.sizeBytes / 1024).toLocaleString('en')} kB`;
   const length = item.durationS === null ? '' : `, ${Math.round(item.durationS)} s`;
   return [
-    [`${kindLabels[item.kind]}${length}, ${size}`, { size: 8, bold: true }],
+    [`${evidenceKindLabels[item.kind]}${length}, ${size}`, { size: 8, bold: true }],
     note(report.byline(item.capturedBy, item.capturedAt)),
     note(describePlace(item), placeColour(item)),
     item.lat !== null && item.lng !== null && note(describeCoordinates(item.lat, item.lng)),

@@ -2,7 +2,7 @@ import { palette } from '@/constants/palette';
 import { checklistOf } from '@/domain/checklist';
 import { approvalHoldOf, looseEndsOf } from '@/domain/gates';
 import type { Evidence } from '@/domain/schemas/evidence';
-import { counted, describeValue } from '@/domain/wording';
+import { describeReceipt, describeValue } from '@/domain/wording';
 import { describeFile } from './evidence';
 import { note, right, strong, type Content, type Flow } from './flow';
 import type { Report } from './reportData';
@@ -60,12 +60,8 @@ export function printLooseEnds(flow: Flow, report: Report): void {
   };
 
   flow.heading('Missing files and late work');
-  const received = ends.filesExpected - ends.awaitedFiles.length;
   const lateWork = 'Late work could not be applied and does not count towards the score.';
-  flow.row(
-    [{ content: [note(`${received} of ${counted(ends.filesExpected, 'file')} received. ${lateWork}`)] }],
-    { ruled: false },
-  );
+  flow.row([{ content: [note(`${describeReceipt(ends)}. ${lateWork}`)] }], { ruled: false });
   for (const item of ends.awaitedFiles) printFile('Missing file', item);
   for (const { questionId, history } of ends.lateAnswers) {
     const question = checklistOf(report.template).byId.get(questionId);

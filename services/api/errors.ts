@@ -13,8 +13,6 @@ const explanations = {
 };
 export type LinkFailure = keyof typeof explanations;
 
-export const explainFailure = (failure: LinkFailure): string => explanations[failure];
-
 /** The request got no verdict. Whatever it carried stays pending. */
 export class LinkError extends Error {
   constructor(readonly code: LinkFailure) {

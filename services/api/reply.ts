@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { problemReply } from '@/domain/schemas/common';
 import { LinkError, Refused } from './errors';
 
@@ -6,6 +6,9 @@ export interface Reply {
   status: number;
   body: string;
 }
+
+/** The shape of a 204. */
+export const noContent = z.null();
 
 const BUSY_STATUSES = [408, 429, 502, 503, 504];
 

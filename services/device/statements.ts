@@ -17,11 +17,11 @@ export function keepingStatements(database: SQLiteDatabase): SqlConnection {
     kept.delete(source);
   }
 
-  async function withStatement<Result>(source: string, use: (statement: SQLiteStatement) => Promise<Result>) {
+  async function withStatement<Result>(source: string, run: (statement: SQLiteStatement) => Promise<Result>) {
     const statement = kept.get(source) ?? (await database.prepareAsync(source));
     kept.set(source, statement);
     try {
-      const result = await use(statement);
+      const result = await run(statement);
       if (source.length > LONGEST_KEPT) await forget(source);
       return result;
     } catch (error) {

@@ -16,7 +16,7 @@ export const stages: readonly Stage[] = [
 ];
 
 /** Null for an item with nothing to send itself: a file, or a record that its issue carries. */
-export function stageOf(item: Item): Stage | null {
+function stageOf(item: Item): Stage | null {
   if (item.kind === 'evidence') return item.recorded || item.parent !== null ? null : 'batch';
   if (item.kind === 'noticeRead') return null;
   return item.kind === 'answer' ? 'batch' : item.kind;

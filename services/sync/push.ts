@@ -2,6 +2,7 @@ import { limits } from '@/domain/limits';
 import { describeProblem } from '@/domain/problems';
 import { batchResult, type AnswerBatch } from '@/domain/schemas/answer';
 import { LinkError, Refused } from '../api/errors';
+import { noContent } from '../api/reply';
 import type { Sql } from '../db/database';
 import { conclude, countAttempt, findItems } from '../db/outbox';
 import { ofKind, refusedQuestionOf, type Item } from '../db/outboxItem';
@@ -9,7 +10,7 @@ import { removeFiles } from '../work/evidence';
 import { AdaptiveSize, sendQueued, type SyncContext } from './context';
 import { readyAt, stages, type Stage } from './order';
 import { acknowledge, recordBatch, refuse } from './outcomes';
-import { carriedBy, noContent, requestFor } from './requests';
+import { carriedBy, requestFor } from './requests';
 
 // At up to six bytes a character once escaped, this stays below the server's limit on a body.
 const BATCH_CHARACTERS = 1_000_000;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { SUBMIT_STEP } from '@/domain/schemas/template';
+import { noContent } from '../api/reply';
 import type { HttpRequest } from '../api/transport';
 import { ofKind, type Item } from '../db/outboxItem';
 
-export const noContent = z.null();
 const record = z.object({ id: z.string(), auditId: z.string().optional(), status: z.string() });
 
 export const carriedBy = (item: Item, unsent: readonly Item[]) =>

@@ -2,6 +2,7 @@ import { deletionLockOf } from '@/domain/access';
 import { isoTime } from '@/domain/dates';
 import { Problem } from '@/domain/problems';
 import { evidenceInput, mediaTypes } from '@/domain/schemas/evidence';
+import { evidenceKindLabels } from '@/domain/wording';
 import type { Sql } from '../db/database';
 import { enqueue, findItems, removeItems } from '../db/outbox';
 import { keyOf, type Item } from '../db/outboxItem';
@@ -9,8 +10,6 @@ import { readAudit, readUnit } from '../db/serverCopy';
 import type { Capture, MediaFolder } from '../ports';
 import { belongingTo, questionOf, valid, type WorkContext } from './context';
 import type { EvidenceTarget } from './views';
-
-const kindNames = { photo: 'Photo', video: 'Video', audio: 'Audio' };
 
 /** A file that cannot be removed now is swept at the next start. */
 export async function removeFiles(
@@ -61,7 +60,7 @@ export async function addEvidence(
         kind: 'evidence',
         auditId: target.auditId,
         unitName: (await readUnit(sql, target.unitId))?.name ?? '',
-        title: `${kindNames[capture.kind]}: ${about}`,
+        title: `${evidenceKindLabels[capture.kind]}: ${about}`,
         localPath: file.localPath,
         payload: valid(evidenceInput, record),
         ...place,
@@ -95,7 +94,7 @@ export async function deleteEvidence(
     const sectionId = question?.sectionId ?? null;
     const lock = deletionLockOf(view.audit, item, sectionId, store.settings.me.id);
     if (lock) throw new Problem(lock);
-    const title = `${kindNames[item.kind]}: ${question?.text ?? view.audit.templateName}`;
+    const title = `${evidenceKindLabels[item.kind]}: ${question?.text ?? view.audit.templateName}`;
     const key = keyOf('deletion', evidenceId);
     await enqueue(sql, {
       key,

@@ -1,7 +1,7 @@
+import { groupBy } from '@/domain/groupBy';
 import type { Audit } from '@/domain/schemas/audit';
 import type { Issue } from '@/domain/schemas/issue';
 import type { Person, Unit } from '@/domain/schemas/organisation';
-import type { Notice } from '@/domain/schemas/pull';
 import { isPast } from '@/domain/status';
 import { IN_LIST, type Sql } from '../db/database';
 import { findItems } from '../db/outbox';
@@ -28,15 +28,12 @@ async function listAudits(
     ...params,
   );
   const items = await findItems(sql, `${IN_EFFECT} AND kind IN ${AUDIT_LEVEL_KINDS}`);
+  const itemsOf = groupBy(items, (item) => item.auditId);
   const units = await unitsById(sql);
   return rows.map(({ json, freshness }) => {
     const held = JSON.parse(json) as Audit;
     return {
-      audit: overlayAudit(
-        held,
-        items.filter((item) => item.auditId === held.id),
-        me.id,
-      ),
+      audit: overlayAudit(held, itemsOf.get(held.id) ?? [], me.id),
       unitName: units.get(held.unitId)?.name ?? '',
       readyOffline: freshness === 'live',
     };
@@ -82,9 +79,3 @@ export async function listIssues(
   const issues = await issueViews(sql, me, held, 'issueId IS NOT NULL');
   return issues.filter((issue) => statuses.includes(issue.status));
 }
-
-export const listUnreadNotices = (sql: Sql) =>
-  sql.documents<Notice>(
-    `SELECT json FROM notices WHERE NOT EXISTS (SELECT 1 FROM outbox WHERE key = 'noticeRead:' || notices.id)
-     ORDER BY json_extract(json, '$.createdAt') DESC`,
-  );

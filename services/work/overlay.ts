@@ -1,4 +1,5 @@
 import { submissionOf } from '@/domain/access';
+import { groupBy } from '@/domain/groupBy';
 import { statusAfter } from '@/domain/issues';
 import { placeOf } from '@/domain/location';
 import type { Audit } from '@/domain/schemas/audit';
@@ -116,8 +117,7 @@ export function overlayIssues(
   unitOf: (unitId: string) => Unit | undefined,
   me: Person,
 ): IssueView[] {
-  const itemsByIssue = new Map<string | null, Item[]>();
-  for (const item of items) itemsByIssue.set(item.issueId, [...(itemsByIssue.get(item.issueId) ?? []), item]);
+  const itemsByIssue = groupBy(items, (item) => item.issueId);
 
   const issues = new Map<string, Issue>(held.map((issue) => [issue.id, issue]));
   for (const item of ofKind(items, 'issue').filter(isInEffect)) {

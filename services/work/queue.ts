@@ -1,6 +1,6 @@
 import { IN_LIST, type Sql } from '../db/database';
-import { enqueue, findItems, removeItems, requeue } from '../db/outbox';
-import { keyOf, type ItemError, type ItemKind } from '../db/outboxItem';
+import { findItems, removeItems, requeue } from '../db/outbox';
+import type { ItemError, ItemKind } from '../db/outboxItem';
 import type { WorkContext } from './context';
 import { removeFiles } from './evidence';
 
@@ -69,17 +69,4 @@ export async function discardItems({ store, media }: WorkContext, keys?: readonl
     return [...chosen, ...carried];
   });
   await removeFiles(media, discarded);
-}
-
-export async function markNoticesRead(
-  { store, onQueued }: WorkContext,
-  ids: readonly string[],
-): Promise<void> {
-  await store.write(async (sql) => {
-    for (const id of ids) {
-      const key = keyOf('noticeRead', id);
-      await enqueue(sql, { key, kind: 'noticeRead', auditId: '', title: '', unitName: '', payload: { id } });
-    }
-  });
-  onQueued();
 }

@@ -2,7 +2,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest
 import { spawnServer, type TestServer } from '../support/server';
 import { createWorld, type Plan, type World } from '../support/world';
 import { UNIT_PLACE } from '../support/worldMember';
-import { eventually, User } from './screensUser';
+import { eventually, User } from './user';
 
 let server: TestServer;
 let world: World;

@@ -4,7 +4,7 @@ import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { spawnServer, type TestServer } from '../support/server';
 import { PASSWORD } from '../support/world';
 import { UNIT_PLACE } from '../support/worldMember';
-import { User } from './screensUser';
+import { User } from './user';
 
 const CHECKLIST = `Section;Question;Type;Risk;Weight;Evidence required
 Cash;Is the vault locked?;Yes/No;High;2;Yes

@@ -1,7 +1,7 @@
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { spawnServer, type TestServer } from '../support/server';
 import { createWorld } from '../support/world';
-import { User } from './screensUser';
+import { User } from './user';
 
 let server: TestServer;
 beforeAll(async () => void (server = await spawnServer()));

@@ -1,21 +1,16 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { accessibilityViolations, DESK_SIZE, PHONE_SIZE } from '../support/browser';
 import { spawnServer, type TestServer } from '../support/server';
-import { User } from './screensUser';
+import { type Inspect, inspectorOf } from './inspector';
 import { signIn } from './signIn';
-
-/** Name a folder in SCREENSHOTS to keep a picture of every screen. */
-const pictures = process.env.SCREENSHOTS;
+import { User } from './user';
 
 let server: TestServer;
 beforeAll(async () => void (server = await spawnServer({ args: ['--sample'] })));
 afterEach(User.allLeave);
 afterAll(() => server?.stop());
 
-/** Waits for the words that show a screen is ready, and inspects it at both widths. */
-type Inspect = (screen: string, words: string | RegExp) => Promise<void>;
 type Tour = (user: User, inspect: Inspect) => Promise<void>;
 
 const audits: Tour = async (user, inspect) => {
@@ -139,20 +134,7 @@ test.each([
   ['auditee', [everyone]],
 ])('the screens of %s pass axe and fit at 390 and 1280 px', { timeout: 400_000 }, async (username, tours) => {
   const user = await User.arrive(server.url);
-  const faults: string[] = [];
-  const inspect: Inspect = async (screen, words) => {
-    const { page } = user;
-    for (const size of [DESK_SIZE, PHONE_SIZE]) {
-      await page.setViewportSize(size);
-      await user.sees(words);
-      const found = await accessibilityViolations(page);
-      if (await page.evaluate(() => document.documentElement.scrollWidth > innerWidth))
-        found.push('too wide');
-      faults.push(...found.map((fault) => `${screen} at ${size.width}: ${fault}`));
-      if (pictures)
-        await page.screenshot({ path: path.join(pictures, `${username}-${screen}-${size.width}.png`) });
-    }
-  };
+  const { inspect, faults } = inspectorOf(user, username);
 
   await inspect('sign-in', 'Organisation code');
   const password = readFileSync(path.join(server.data, 'sample-password.txt'), 'utf8');

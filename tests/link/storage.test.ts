@@ -101,3 +101,18 @@ test('a kill at any step of saving a photo leaves a record with its file, or nei
   expect(counts.length).toBeGreaterThan(3);
   expect((await phone.view(audit)).evidence).toHaveLength(counts.at(-1)! + 1);
 });
+
+test('the uploaded photo of a called-off audit leaves the phone after 30 days', async () => {
+  const audit = await field.world.started();
+  const phone = await field.phone();
+  await phone.attach(audit, audit.questions[0], Buffer.from('a photo'));
+  await phone.syncAll();
+  await field.world.lead.post(`/audits/${audit.id}/call-off`, { reason: 'The branch is closed.' });
+  await phone.syncAll();
+  expect(phone.files()).toHaveLength(1);
+
+  await field.world.scheduled();
+  field.server.clock.aheadMs = 31 * 86_400_000;
+  await phone.syncAll();
+  expect(phone.files()).toEqual([]);
+});

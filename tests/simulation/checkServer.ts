@@ -8,7 +8,7 @@ import type { Edit } from './modelQuestion';
 import { expectedScore } from './modelScore';
 import { sha256 } from './user';
 
-export const sorted = (items: readonly unknown[]) => items.map((item) => JSON.stringify(item)).sort();
+const sorted = (items: readonly unknown[]) => items.map((item) => JSON.stringify(item)).sort();
 
 export const allEvidenceOf = ({ evidence, issues }: AuditDetail) => [
   ...evidence,

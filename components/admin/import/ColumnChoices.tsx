@@ -1,18 +1,9 @@
 import { useState } from 'react';
 import { Button, Card, SectionHeading, Select, TextField } from '@/components/ui';
 import { importFields, type ImportField, type ImportReading } from '@/domain/schemas/template';
-import { questionTypeLabels, riskLabels } from '@/domain/wording';
+import { importFieldLabels, questionTypeLabels, riskLabels } from '@/domain/wording';
 import type { ChecklistImport } from '@/hooks/admin/useChecklistImport';
 
-const fieldLabels: Record<ImportField, string> = {
-  section: 'Section',
-  text: 'Question',
-  type: 'Answer type',
-  riskGrade: 'Risk',
-  weight: 'Weight',
-  mandatory: 'Mandatory',
-  evidenceRequired: 'Evidence required',
-};
 const valueLabels: Record<string, string> = {
   ...questionTypeLabels,
   ...riskLabels,
@@ -66,7 +57,7 @@ export function ColumnChoices({ checklist }: { checklist: ChecklistImport }) {
             {importFields.map((field) => (
               <Select
                 key={field}
-                label={`${fieldLabels[field]} column`}
+                label={`${importFieldLabels[field]} column`}
                 hint={describeDefault(field, reading)}
                 options={optionsFor(field)}
                 value={reading ? (reading.columns[field] ?? '') : (columns[field] ?? BY_USUAL_NAME)}

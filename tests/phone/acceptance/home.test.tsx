@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { worldPerTest } from '../admin/session';
+import { worldPerTest } from '../world';
 import { launchApp, tap, typeInto } from '../setup';
 import { signIn } from '../signIn';
 

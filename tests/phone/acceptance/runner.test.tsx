@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { worldPerTest } from '../admin/session';
+import { worldPerTest } from '../world';
 import { palette } from '@/constants/palette';
 import { UNIT_PLACE } from '../../support/worldMember';
 import { hardware } from '../fakes';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { choose, goBack, tap, typeInto } from '../setup';
-import { openAs, worldPerTest } from './session';
+import { openAs, worldPerTest } from '../world';
 
 const here = worldPerTest();
 const outlineOf = (template) =>

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { newCachePath, uriOf } from '../fakes/state';
 import { choose, tap } from '../setup';
-import { openAs, worldPerTest } from './session';
+import { openAs, worldPerTest } from '../world';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Client } from '../../support/serverClient';
 import { currentPath, tap, typeInto } from '../setup';
-import { openAs, worldPerTest } from './session';
+import { openAs, worldPerTest } from '../world';
 
 const here = worldPerTest();
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, currentPath, goBack, goTo, network, setAirplaneMode, tap, typeInto } from '../setup';
-import { openAs, worldPerTest } from './session';
+import { openAs, worldPerTest } from '../world';
 
 const here = worldPerTest();
 const userCalled = async (username: string) =>
@@ -104,4 +104,12 @@ test('a lead who follows a link to an admin screen sees nothing of it', async ()
   goTo('/admin/users');
   expect(await screen.findByText('Your role does not allow this.')).toBeVisible();
   expect(network.requests.filter(({ url }) => url.endsWith('/users'))).toEqual([]);
+});
+
+test('Refresh shows a user whom someone else has added', async () => {
+  await openAs(here, 'admin', '/admin/users');
+  await screen.findByText('auditor-a');
+  await here.world.addUser('newcomer');
+  await tap(/^Refresh$/);
+  expect((await screen.findAllByText('newcomer'))[0]).toBeVisible();
 });

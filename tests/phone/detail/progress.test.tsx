@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAs, worldPerTest } from '../admin/session';
+import { openAs, worldPerTest } from '../world';
 import { currentPath, goTo, setAirplaneMode, tap } from '../setup';
 
 const here = worldPerTest();

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { describeDate } from '@/domain/wording';
-import { openAs, worldPerTest } from '../admin/session';
+import { openAs, worldPerTest } from '../world';
 import { pickDate, setAirplaneMode, switchToNewPhone, tap, typeInto } from '../setup';
 
 const here = worldPerTest();

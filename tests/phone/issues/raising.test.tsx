@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { UNIT_PLACE } from '../../support/worldMember';
-import { openAs, worldPerTest } from '../admin/session';
+import { openAs, worldPerTest } from '../world';
 import { hardware } from '../fakes';
 import {
   choose,

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAs, worldPerTest } from '../admin/session';
+import { openAs, worldPerTest } from '../world';
 import { goTo, phone, restartApp, setAirplaneMode } from '../setup';
 import { approved } from './audits';
 

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAs, worldPerTest } from '../admin/session';
+import { openAs, worldPerTest } from '../world';
 import { hardware } from '../fakes';
 import { restartApp, setAirplaneMode, tap } from '../setup';
 import { approved, submitted } from './audits';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { recordOf } from '../../support/worldMember';
-import { openAs, worldPerTest } from '../admin/session';
+import { openAs, worldPerTest } from '../world';
 import { makeJpeg } from '../fakes';
 import { currentPath, goBack, setAirplaneMode, tap, typeInto } from '../setup';
 import { submitted } from './audits';

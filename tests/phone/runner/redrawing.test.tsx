@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { worldPerTest } from '../admin/session';
+import { worldPerTest } from '../world';
 import { setAirplaneMode } from '../setup';
 import { answer, inRunner, question } from './fieldwork';
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { worldPerTest } from '../admin/session';
+import { worldPerTest } from '../world';
 import { palette } from '@/constants/palette';
 import { phone, restartApp, setAirplaneMode, setAppState, sqlite, tap, network } from '../setup';
 import { answer, continueFromHome, inRunner, openSummary, question, submitSection } from './fieldwork';

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { worldPerTest } from '../admin/session';
+import { worldPerTest } from '../world';
 import { setAirplaneMode, tap, typeInto } from '../setup';
 import { answer, inRunner, question, submitSection } from './fieldwork';
 

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAs, worldPerTest } from '../admin/session';
+import { openAs, worldPerTest } from '../world';
 import { currentPath, launchApp, restartApp, setAirplaneMode, swipeToPage, tap, typeInto } from '../setup';
 import { enterCredentials, openTab, refresh, signIn } from '../signIn';
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { PlannedAudit } from '../../support/world';
-import { worldPerTest } from '../admin/session';
+import { worldPerTest } from '../world';
 import { answer, inRunner } from '../runner/fieldwork';
 import { goTo, network, phone, restartApp, setAirplaneMode, setAppState, tap } from '../setup';
 import { enterCredentials, openTab, refresh, signIn } from '../signIn';

@@ -1,8 +1,8 @@
 import type { Href } from 'expo-router';
-import { spawnServer, type TestServer } from '../../support/server';
-import { createWorld, type World } from '../../support/world';
-import { goTo, switchToNewPhone } from '../setup';
-import { signIn } from '../signIn';
+import { spawnServer, type TestServer } from '../support/server';
+import { createWorld, type World } from '../support/world';
+import { goTo, switchToNewPhone } from './setup';
+import { signIn } from './signIn';
 
 /** One server for the file, and a new organisation on it for each test. */
 export function worldPerTest() {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { errorMessage } from '@/components/ui';
+import { errorMessage } from './errorMessage';
 
 /** Wraps a button's action, and holds why it last failed. */
 export function useAttempt() {
   const [failure, setFailure] = useState<string>();
-  const attempt = (action: () => Promise<unknown>) => async () => {
+  const attempt = (action: () => unknown) => async () => {
     setFailure(undefined);
     try {
       await action();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useSyncNow } from '@/hooks/useSync';
-import type { Saving } from '@/store/adminApi';
+import type { Saving } from '@/store/saving';
+import { useSyncNow } from './useSync';
 
 type Trigger<Argument, Result> = (argument: Argument) => { unwrap(): Promise<Result> };
 
