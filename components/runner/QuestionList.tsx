@@ -20,7 +20,12 @@ interface Props {
 export function QuestionList({ ref, rows, firstIndex, header, cardOf }: Props) {
   const [isPlaced, setPlaced] = useState(firstIndex <= 0);
   const show = () => setPlaced(true);
-  const place = () => ref.current?.scrollToIndex({ index: firstIndex, animated: false }).then(show);
+  function place() {
+    const list = ref.current;
+    // A list that fits the screen reports no scroll, and the promise settles only 200 ms later.
+    if (!list || list.getChildContainerDimensions().height < list.getWindowSize().height) show();
+    void list?.scrollToIndex({ index: firstIndex, animated: false }).then(show);
+  }
 
   return (
     <View style={{ flex: 1, opacity: isPlaced ? 1 : 0, pointerEvents: isPlaced ? 'auto' : 'none' }}>

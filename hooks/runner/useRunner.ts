@@ -1,12 +1,7 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { shallowEqual } from 'react-redux';
 import { sectionLockOf, sectionOwnerOf, submissionOf } from '@/domain/access';
-import { countAnswered } from '@/domain/answers';
-import { checklistOf } from '@/domain/checklist';
-import type { Section } from '@/domain/schemas/template';
-import { resultOf } from '@/domain/scoring';
 import { nextStepOf } from '@/domain/status';
-import { describeScore } from '@/domain/wording';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 
 // Each selector here takes only what one part of the runner shows, so that a tap redraws little.
@@ -39,15 +34,6 @@ export const useSectionStanding = (auditId: string, sectionId: string, userId: s
   }, shallowEqual);
 export type SectionStanding = NonNullable<ReturnType<typeof useSectionStanding>>;
 
-/** The figures take every answer to work out, so they give way to the row that was tapped. */
-export function useProgress(auditId: string, section: Section) {
-  const view = useDeferredValue(useAppSelector((state) => state.openAudits[auditId]));
-  return useMemo(() => {
-    if (!view?.template) return { answered: 0, score: '' };
-    const result = resultOf(view.audit, checklistOf(view.template).questions, view.answers);
-    return {
-      answered: countAnswered(section.questions, view.answers),
-      score: `${result.isProvisional ? 'Provisional' : 'Score'}: ${describeScore(result)}`,
-    };
-  }, [view, section]);
-}
+/** The audit for what is worked out from every answer, and may therefore follow the tapped row by a frame. */
+export const useDeferredAudit = (auditId: string) =>
+  useDeferredValue(useAppSelector((state) => state.openAudits[auditId]));

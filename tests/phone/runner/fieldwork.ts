@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { Plan, World } from '../../support/world';
 import { UNIT_PLACE } from '../../support/worldMember';
 import { hardware } from '../fakes';
@@ -22,8 +22,12 @@ export async function inRunner(world: World, plan?: Plan) {
 
 export const question = (number: number) => within(screen.getByTestId(`question-${number}`));
 
+/** The list takes no tap until it has scrolled to where it opens. */
+const untilShown = (number: number) =>
+  waitFor(() => expect(screen.getByTestId(`question-${number}`)).toBeVisible());
+
 export async function answer(number: number, choice: string) {
-  await screen.findByTestId(`question-${number}`);
+  await untilShown(number);
   fireEvent.press(question(number).getByRole('radio', { name: choice }));
   await question(number).findByRole('radio', { name: choice, checked: true });
 }
