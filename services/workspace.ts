@@ -61,7 +61,7 @@ export async function openWorkspace(parts: WorkspaceParts) {
   const { user, media, clock, newId } = parts;
   const store = await LocalStore.open(await Database.open(parts.connection, migrations), clock, user);
   const api = new ApiClient(parts.transport, parts.tokens, user.id);
-  const onQueued = () => sync.soon();
+  const onQueued = () => sync.afterWork();
   const stamper = new Stamper(store, parts.locator, clock, onQueued);
   const syncContext = { store, api, media, clock, waitingKeys: () => stamper.waitingKeys() };
   const sync: SyncEngine = new SyncEngine(syncContext);

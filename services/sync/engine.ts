@@ -58,8 +58,9 @@ export class SyncEngine {
     return this.files.now();
   }
 
-  soon(): void {
-    this.records.within(AFTER_CHANGE_MS);
+  /** At the next pause in the user's work, so that a sync is not in a tap's way. Without a pause, at the next poll. */
+  afterWork(): void {
+    this.records.afterPause(AFTER_CHANGE_MS);
   }
 
   /** From here on it syncs by itself. */
@@ -118,6 +119,10 @@ export class SyncEngine {
     // The records lane finds out what is wrong with the link, and says so.
     if (error) this.soon();
     return !error;
+  }
+
+  private soon(): void {
+    this.records.within(AFTER_CHANGE_MS);
   }
 
   private update(change: Partial<LinkState>): void {

@@ -11,6 +11,7 @@ export class Lane {
   private running?: Promise<void>;
   private following?: Promise<void>;
   private timer?: { dueAt: number; cancel: Unsubscribe };
+  private cancelPause?: Unsubscribe;
   private failures = 0;
   private isAutomatic = false;
 
@@ -29,6 +30,7 @@ export class Lane {
       return this.following;
     }
     this.clearTimer();
+    this.cancelPause?.();
     this.running = this.job().then((succeeded) => {
       this.running = undefined;
       this.failures = succeeded ? 0 : this.failures + 1;
@@ -42,7 +44,14 @@ export class Lane {
 
   /** Runs within the delay, unless it is backing off. */
   within(delayMs: number): void {
-    if (this.failures === 0 || this.running || !this.timer) this.schedule(delayMs);
+    if (!this.isBackingOff) this.schedule(delayMs);
+  }
+
+  /** As `within`, once the delay has passed with no further call. */
+  afterPause(delayMs: number): void {
+    this.cancelPause?.();
+    if (!this.isAutomatic || this.isBackingOff) return;
+    this.cancelPause = this.clock.after(delayMs, () => this.isAutomatic && void this.now());
   }
 
   forgetFailures(): void {
@@ -53,6 +62,10 @@ export class Lane {
   setAutomatic(isAutomatic: boolean): void {
     this.isAutomatic = isAutomatic;
     if (!isAutomatic) this.clearTimer();
+  }
+
+  private get isBackingOff(): boolean {
+    return this.failures > 0 && !this.running && this.timer !== undefined;
   }
 
   private schedule(delayMs: number): void {

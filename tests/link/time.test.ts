@@ -126,6 +126,20 @@ test('by itself it pulls every 30 s, and sends a change after 1.5 s', async () =
   expect(valuesOf(await field.world.read(audit))).toEqual(['yes']);
 });
 
+test('steady work is sent at the first pause, or without one within 30 s', async () => {
+  const { audit, question, phone } = await stillPhone();
+  await syncStartedBy(phone, () => phone.sync.start());
+  for (let second = 1; second < 30; second += 1) {
+    await phone.answer(audit, question, 'yes', { remark: `${second}` });
+    phone.clock.advance(1_000);
+    expect(phone.sync.state.syncing).toBe(false);
+  }
+  await phone.answer(audit, question, 'no');
+
+  expect(await runNextTimer(phone)).toBe(1_000);
+  expect(valuesOf(await field.world.read(audit))).toEqual(['no']);
+});
+
 test('an answer saved on an old fix waits for a live one, and is sent once, with it', async () => {
   const { audit, question, phone } = await stillPhone();
   phone.locator.holdFix({ lat: 48.1, lng: 11.6, fixedAt: phone.clock.now() - 3 * 3_600_000 });
