@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { type DatabaseLocation, openDatabase } from './db/open';
 import type { Db } from './db/tables';
+import { WriteQueue } from './db/writeQueue';
 import { type Notifier, pullNotifier } from './notices/notifier';
 import { TemplateCache } from './templates/cache';
 
@@ -15,6 +16,7 @@ interface Settings {
 /** What every service is handed. */
 export interface ServerContext extends Settings {
   db: Db;
+  writes: WriteQueue;
   mediaFolder: string;
   templates: TemplateCache;
 }
@@ -30,6 +32,8 @@ export async function openContext({
   mediaFolder,
   ...settings
 }: ContextOptions): Promise<ServerContext> {
+  const db = await openDatabase(database);
+  const templates = new TemplateCache();
   return {
     now: Date.now,
     accessTokenLifetimeMs: 60 * 60_000,
@@ -37,8 +41,10 @@ export async function openContext({
     passwordCost: 2 ** 15,
     notifier: pullNotifier,
     ...settings,
-    db: await openDatabase(database),
+    db,
+    // A version that one write saved and the next one cached is gone, and its number will be used again.
+    writes: new WriteQueue(db, () => templates.clear()),
     mediaFolder: resolve(mediaFolder),
-    templates: new TemplateCache(),
+    templates,
   };
 }

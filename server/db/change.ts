@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { toOrganisation } from '../organisation/store';
 import type { Db } from './tables';
 
-/** One write transaction. Everything that it stores carries its `revision`. */
+/** One write, made whole or not at all. Everything that it stores carries its `revision`. */
 export interface Change {
   server: ServerContext;
   db: Db;
@@ -41,7 +41,7 @@ export const write = <Result>(
   caller: Caller,
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> =>
-  server.db.transaction().execute(async (db) => work(await beginChange(server, db, caller)));
+  server.writes.add(caller.orgId, async (db) => work(await beginChange(server, db, caller)));
 
 /** Several reads that see one state of the database. */
 export const snapshot = <Result>(server: ServerContext, read: (db: Db) => Promise<Result>): Promise<Result> =>

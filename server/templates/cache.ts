@@ -27,6 +27,11 @@ export class TemplateCache {
     }
     return entry.template;
   }
+
+  clear(): void {
+    this.entries.clear();
+    this.characters = 0;
+  }
 }
 
 async function load(db: Db, { templateId, templateVersion }: TemplateVersion) {
