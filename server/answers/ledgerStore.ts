@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Checklist } from '@/domain/checklist';
 import { packAnswer, unpackAnswer } from '@/domain/packedAnswers';
 import type { Question } from '@/domain/schemas/template';
@@ -52,12 +53,29 @@ export async function loadLedgers(
   return ledgers;
 }
 
+/** The rows travel as one JSON value, which both engines read alike, so every batch runs the same statement. */
+async function saveStanding({ db, revision }: Change, auditId: string, rows: readonly Tables['answers'][]) {
+  if (rows.length === 0) return;
+  const byQuestion = Object.fromEntries(
+    rows.map((row) => [row.questionId, [row.sectionId, row.userId, row.deviceId, row.seq, row.line]]),
+  );
+  // Without `where`, SQLite reads `on conflict` as part of a join.
+  await sql`
+    insert into answers (audit_id, revision, question_id, section_id, user_id, device_id, seq, line)
+    select ${auditId}, ${revision}, key, value ->> 0, value ->> 1, value ->> 2, cast(value ->> 3 as bigint), value ->> 4
+    from json_each(${JSON.stringify(byQuestion)}) where true
+    on conflict (audit_id, question_id) do update set revision = excluded.revision,
+      user_id = excluded.user_id, device_id = excluded.device_id, seq = excluded.seq, line = excluded.line
+  `.execute(db);
+}
+
 export async function saveLedgers(
-  { db, revision }: Change,
+  change: Change,
   sender: Sender,
   checklist: Checklist,
   ledgers: ReadonlyMap<string, Ledger>,
 ): Promise<void> {
+  const { db, revision } = change;
   const { auditId } = sender;
   const answers: Tables['answers'][] = [];
   const history: Tables['answerHistory'][] = [];
@@ -97,18 +115,5 @@ export async function saveLedgers(
           .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq'), lost: ref('excluded.lost') })),
       ),
   );
-  await inSlices(answers, (rows) =>
-    db
-      .insertInto('answers')
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict.columns(['auditId', 'questionId']).doUpdateSet(({ ref }) => ({
-          userId: ref('excluded.userId'),
-          deviceId: ref('excluded.deviceId'),
-          seq: ref('excluded.seq'),
-          line: ref('excluded.line'),
-          revision,
-        })),
-      ),
-  );
+  await saveStanding(change, auditId, answers);
 }

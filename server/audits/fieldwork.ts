@@ -7,7 +7,7 @@ import { type Change, receivedTime, write } from '../db/change';
 import { log } from '../log/log';
 import { notify } from '../notices/notifier';
 import { lastPlaceOn, placeOn, refuseIfPast, workedAudit } from './access';
-import { datesEverHeld, settleAudit } from './store';
+import { advanceAudit, datesEverHeld, settleAudit } from './store';
 import { supervisorsOf } from './team';
 
 /** Remembers a response's id. A refusal rolls this back with the rest. */
@@ -79,5 +79,5 @@ export const startAudit = (
       throw new Problem('outside_window');
     }
     await log(change, 'started', 'Started the audit.', id);
-    return settleAudit(change, id, { startedAt, startedBy: caller.id });
+    return advanceAudit(change, { ...audit, startedAt }, { startedAt, startedBy: caller.id });
   });

@@ -108,15 +108,19 @@ export async function touchAudit(
     .execute();
 }
 
-/** Ends every change to an audit's progress: stores the columns, and the status that now follows. */
+/** Ends every change to an audit's progress: stores the columns, and the status that follows from `audit`. */
+export async function advanceAudit(change: Change, audit: Audit, columns: Columns = {}): Promise<Audit> {
+  const status = statusOf(audit);
+  const approvedAt = status === 'approved' && audit.status !== status ? change.at : undefined;
+  await touchAudit(change, audit.id, { ...columns, status, approvedAt });
+  return { ...audit, status, updatedAt: change.at };
+}
+
+/** As `advanceAudit`, for a caller that does not hold the audit as it now stands. */
 export async function settleAudit(change: Change, id: string, columns: Columns = {}): Promise<Audit> {
   await touchAudit(change, id, columns);
   const [{ audit }] = (await loadAudits(change.db, [id])) as [StoredAudit];
-  const status = statusOf(audit);
-  if (status !== audit.status) {
-    await touchAudit(change, id, { status, approvedAt: status === 'approved' ? change.at : null });
-  }
-  return { ...audit, status };
+  return advanceAudit(change, audit);
 }
 
 /** The columns that move an audit. Its old dates are kept: a start made offline is judged against them too. */
