@@ -35,7 +35,7 @@ export const noticesReadInput = z.object({ ids: z.array(id).max(2_000) });
 /** An audit's answers and evidence: all of them, or those changed since the last finished pull. */
 const work = z.object({
   mode: z.enum(['full', 'delta']),
-  /** One line an answer, as `packAnswer` writes it. */
+  /** As `condense` packs them. */
   answers: z.string(),
   /** The whole list. A delta leaves it out when it has not changed. */
   evidence: z.array(evidence).optional(),

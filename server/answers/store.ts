@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Checklist } from '@/domain/checklist';
 import { groupBy } from '@/domain/groupBy';
 import { placeOf } from '@/domain/location';
-import { unpackAnswer } from '@/domain/packedAnswers';
+import { linesOf, unpackAnswer, unpackAnswers } from '@/domain/packedAnswers';
 import type { Answer } from '@/domain/schemas/answer';
 import type { Db } from '../db/tables';
 
@@ -12,18 +13,17 @@ export function withIds(auditId: string, answer: Answer): Answer & { id: string;
   return { id: hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5'), auditId, ...answer };
 }
 
+/** One text from the database costs far less than a row for each answer. */
+export const joinedLines = sql<string | null>`string_agg(line, ${'\n'})`.as('lines');
+
 /** What counts for the gates and the score: no history and no late work. */
-export async function standingAnswers(
-  db: Db,
-  checklist: Checklist,
-  scope: { auditId: string; sectionId?: string },
-): Promise<Answer[]> {
-  const rows = await db
+export async function standingLines(db: Db, scope: { auditId: string; sectionId?: string }) {
+  const { lines } = await db
     .selectFrom('answers')
-    .select('line')
+    .select(joinedLines)
     .where((eb) => eb.and(scope))
-    .execute();
-  return rows.map(({ line }) => unpackAnswer(line, checklist.questions));
+    .executeTakeFirstOrThrow();
+  return linesOf(lines ?? '');
 }
 
 /** The history of audits, oldest first, each entry with its question's standing answer if there is one. */
@@ -70,7 +70,7 @@ export function answersWithHistory(rows: readonly HistoryRow[], checklist: Check
 
 /** An audit's answers as they are read back, in the order of the checklist. */
 export async function readAnswers(db: Db, auditId: string, checklist: Checklist): Promise<Answer[]> {
-  const standing = await standingAnswers(db, checklist, { auditId });
+  const standing = unpackAnswers(await standingLines(db, { auditId }), checklist.questions);
   const retold = answersWithHistory(await historyOf(db, [auditId]), checklist).map(({ answer }) => answer);
   const byQuestion = new Map([...standing, ...retold].map((answer) => [answer.questionId, answer]));
   return checklist.questions.flatMap(({ id }) => byQuestion.get(id) ?? []);

@@ -1,14 +1,14 @@
 import { submissionOf } from '@/domain/access';
-import { indexAnswers } from '@/domain/answers';
 import { checklistOf } from '@/domain/checklist';
 import { approvalHoldOf, checkGates, looseEndsOf } from '@/domain/gates';
+import { unpackValues } from '@/domain/packedAnswers';
 import { Problem } from '@/domain/problems';
 import type { Audit, StepInput } from '@/domain/schemas/audit';
 import { SUBMIT_STEP } from '@/domain/schemas/template';
 import { scoreOf } from '@/domain/scoring';
 import { allSectionsSubmitted, checkStep } from '@/domain/status';
 import { describeScore } from '@/domain/wording';
-import { standingAnswers } from '../answers/store';
+import { standingLines } from '../answers/store';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { type Change, receivedTime, write } from '../db/change';
@@ -19,7 +19,7 @@ import { notify } from '../notices/notifier';
 import { managerIds } from '../users/store';
 import { lockFor, managedAudit, reachableAudit, seesAudit, workedAudit } from './access';
 import { detailOf } from './detail';
-import { settleAudit } from './store';
+import { advanceAudit } from './store';
 import { userIdsOf } from './team';
 
 export const submitSection = (
@@ -44,14 +44,12 @@ export const submitSection = (
       submittedBy: caller.id,
       submittedAt: receivedTime(change, input.submittedAt),
     };
-    const isLast = allSectionsSubmitted({
-      ...audit,
-      sectionSubmissions: [...audit.sectionSubmissions, submission],
-    });
+    const submitted = { ...audit, sectionSubmissions: [...audit.sectionSubmissions, submission] };
+    const isLast = allSectionsSubmitted(submitted);
     const checklist = checklistOf(template);
     // The last section is followed by the score, which needs every answer.
     const scope = isLast ? { auditId } : { auditId, sectionId };
-    const answers = indexAnswers(await standingAnswers(db, checklist, scope));
+    const answers = unpackValues(await standingLines(db, scope), checklist.questions);
     checkGates(section.questions, {
       answers,
       evidence: await evidenceOfAudits(db, [auditId]),
@@ -65,14 +63,15 @@ export const submitSection = (
     const result = isLast ? scoreOf(checklist.questions, answers, audit) : undefined;
     const outcome = result ? ` Result: ${describeScore(result)}.` : '';
     await log(change, 'section_submitted', `Submitted the section “${section.title}”.${outcome}`, auditId);
-    return settleAudit(change, auditId, result);
+    return advanceAudit(change, { ...submitted, ...result }, result);
   });
 
 /** The reason that lets the last step pass over missing files or late work, or null if there are none. */
 async function overrideFor(change: Change, audit: Audit, reason: StepInput['overrideReason']) {
   const hold = approvalHoldOf(looseEndsOf(await detailOf(change, audit)));
-  if (hold && !reason) throw new Problem(hold);
-  return hold && reason;
+  if (!hold) return null;
+  if (!reason) throw new Problem(hold);
+  return reason;
 }
 
 async function announceStep(change: Change, audit: Audit, step: string): Promise<void> {
@@ -110,19 +109,14 @@ export const takeStep = (
     const isLast = step === before.workflowSteps.at(-1);
     const overrideReason = isLast ? await overrideFor(change, before, input.overrideReason) : null;
     const note = input.note || null;
+    const position = before.workflowStep;
+    const taken = { step, byUserId: caller.id, takenAt: at, note, overrideReason };
     await db
       .insertInto('auditSteps')
-      .values({
-        auditId,
-        position: before.workflowStep,
-        step,
-        byUserId: caller.id,
-        takenAt: at,
-        note,
-        overrideReason,
-      })
+      .values({ ...taken, auditId, position })
       .execute();
-    const audit = await settleAudit(change, auditId);
+    const steps = [...before.steps, taken];
+    const audit = await advanceAudit(change, { ...before, steps, workflowStep: position + 1 });
     await announceStep(change, audit, step);
     const remarks = [
       note && ` Note: “${note}”`,

@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
 import { checklistOf } from '@/domain/checklist';
 import { groupBy } from '@/domain/groupBy';
-import { mergePacked, packAnswer } from '@/domain/packedAnswers';
+import { condense, linesOf, packAnswer } from '@/domain/packedAnswers';
 import type { Work } from '@/domain/schemas/pull';
 import { isPast } from '@/domain/status';
-import { answersWithHistory, historyOf } from '../answers/store';
+import { answersWithHistory, historyOf, joinedLines } from '../answers/store';
 import { placeOn } from '../audits/access';
 import type { StoredAudit } from '../audits/store';
 import type { Caller } from '../auth/caller';
@@ -27,21 +26,21 @@ export function workModeOf({ audit, row }: StoredAudit, caller: Caller, { base, 
 
 const idsOf = (audits: readonly PulledAudit[]) => audits.map(({ audit }) => audit.id);
 
-/** Each audit's stored lines that changed after a revision, joined by the database. */
+/** Each audit's stored lines that changed after a revision. */
 async function linesAfter(
   db: Db,
   audits: readonly PulledAudit[],
   revision: number,
-): Promise<[string, string][]> {
+): Promise<[string, string[]][]> {
   if (audits.length === 0) return [];
   const rows = await db
     .selectFrom('answers')
-    .select(['auditId', sql<string>`string_agg(line, ${'\n'})`.as('lines')])
+    .select(['auditId', joinedLines])
     .where('auditId', 'in', idsOf(audits))
     .where('revision', '>', revision)
     .groupBy('auditId')
     .execute();
-  return rows.map(({ auditId, lines }) => [auditId, lines]);
+  return rows.map(({ auditId, lines }) => [auditId, linesOf(lines ?? '')]);
 }
 
 /** The work of a page's audits, by audit id, in four queries. */
@@ -63,7 +62,7 @@ export async function workOf(
 
   for (const { audit, mode } of page) {
     if (!mode) continue;
-    let answers = lines.get(audit.id) ?? '';
+    const answers = lines.get(audit.id) ?? [];
     // A stored line is sealed with its section, so the few answers that have a history are packed here.
     const entries = history.get(audit.id);
     if (entries) {
@@ -71,10 +70,10 @@ export async function workOf(
       const retold = answersWithHistory(entries, checklist)
         .filter(({ revision }) => mode === 'full' || revision > base)
         .map(({ answer }) => packAnswer(answer, checklist.positionOf.get(answer.questionId) as number));
-      answers = mergePacked(answers, retold.join('\n'));
+      answers.push(...retold);
     }
     const listed = relisted.has(audit.id) ? (evidence.get(audit.id) ?? []) : undefined;
-    work.set(audit.id, { mode, answers, evidence: listed });
+    work.set(audit.id, { mode, answers: condense(answers), evidence: listed });
   }
   return work;
 }

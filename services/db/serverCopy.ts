@@ -1,5 +1,5 @@
 import { checklistOf } from '@/domain/checklist';
-import { mergePacked, packAnswer } from '@/domain/packedAnswers';
+import { condense, mergePacked, packAnswer } from '@/domain/packedAnswers';
 import type { Answer } from '@/domain/schemas/answer';
 import type { Audit } from '@/domain/schemas/audit';
 import type { Evidence } from '@/domain/schemas/evidence';
@@ -55,12 +55,11 @@ export async function writeWork(sql: Sql, works: readonly (HeldWork & { auditId:
 
 export function packAnswers(answers: readonly Answer[], template: Template): string {
   const { positionOf } = checklistOf(template);
-  return answers
-    .flatMap((answer) => {
-      const position = positionOf.get(answer.questionId);
-      return position === undefined ? [] : packAnswer(answer, position);
-    })
-    .join('\n');
+  const lines = answers.flatMap((answer) => {
+    const position = positionOf.get(answer.questionId);
+    return position === undefined ? [] : packAnswer(answer, position);
+  });
+  return condense(lines);
 }
 
 export const mergedWork = (held: HeldWork, answers: string, evidence?: readonly Evidence[]): HeldWork => ({

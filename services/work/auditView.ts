@@ -1,6 +1,6 @@
 import { indexAnswers } from '@/domain/answers';
 import { checklistOf } from '@/domain/checklist';
-import { linesOf, unpackAnswer } from '@/domain/packedAnswers';
+import { linesOf, unpackAnswers } from '@/domain/packedAnswers';
 import type { Answer } from '@/domain/schemas/answer';
 import type { Evidence } from '@/domain/schemas/evidence';
 import type { Issue } from '@/domain/schemas/issue';
@@ -40,16 +40,17 @@ function refusalsOf(items: readonly Item[]): AuditView['refusals'] {
 interface Parsed {
   template?: Template;
   /** By packed line. */
-  answers: Map<string, Answer>;
+  answers: Map<string, Answer[]>;
 }
 
 function unpackChanged(packed: string, template: Template, parsed: Parsed): Answer[] {
   const { questions } = checklistOf(template);
   const known = parsed.answers;
-  parsed.answers = new Map(
-    linesOf(packed).map((line) => [line, known.get(line) ?? unpackAnswer(line, questions)]),
+  const lines = linesOf(packed).map(
+    (line) => [line, known.get(line) ?? unpackAnswers([line], questions)] as const,
   );
-  return [...parsed.answers.values()];
+  parsed.answers = new Map(lines);
+  return lines.flatMap(([, answers]) => answers);
 }
 
 async function buildAuditView(

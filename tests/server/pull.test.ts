@@ -4,7 +4,7 @@ import { CURSOR_HEADER, pullPage } from '@/domain/schemas/pull';
 import { onEachEngine } from '../support/serverInProcess';
 import { recordOf } from '../support/worldMember';
 import { expectProblem, idsOf, minutesAgo } from './expectations';
-import { unpackAnswers } from '../support/packed';
+import { standingIn } from '../support/packed';
 
 const PHOTO = Buffer.from('a photo');
 
@@ -61,7 +61,7 @@ onEachEngine('the pull', (contract) => {
       [cursor, held] = [pulled.cursor, mergePacked(held, answers)];
       expect([mode, pulled.templates]).toEqual(['delta', []]);
       return [
-        unpackAnswers(answers, audit.questions).map(({ questionId }) => questionId),
+        standingIn(answers, audit.questions).map(({ questionId }) => questionId),
         evidence?.map((item) => item.uploadState),
       ];
     }
@@ -80,7 +80,7 @@ onEachEngine('the pull', (contract) => {
     expect(await deltaAfter(a.submit(audit, audit.template.sections[0]))).toEqual([[], undefined]);
     expect(await deltaAfter(a.step(audit, 'submit'))).toEqual([[], undefined]);
     expect(await deltaAfter(b.push(audit, [b.edit(third, 'no')]))).toEqual([[third.id], undefined]);
-    expect((await world.read(audit)).answers).toMatchObject(unpackAnswers(held, audit.questions));
+    expect((await world.read(audit)).answers).toMatchObject(standingIn(held, audit.questions));
   });
 
   test('a reassignment removes the audit for one, and brings it whole, with its issues, to the other', async () => {
@@ -99,7 +99,7 @@ onEachEngine('the pull', (contract) => {
       templates: [audit.template],
       issues: [issue],
     });
-    expect(unpackAnswers(handed.audits[0].work.answers, audit.questions)).toMatchObject([{ value: 'yes' }]);
+    expect(standingIn(handed.audits[0].work.answers, audit.questions)).toMatchObject([{ value: 'yes' }]);
 
     await lead.post(`/audits/${audit.id}/reassign`, { fromUserId: b.id, toUserId: a.id });
     expect(await a.pull(ofA.cursor)).toMatchObject({
