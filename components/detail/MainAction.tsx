@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, useAttempt } from '@/components/ui';
+import { Banner, Button, FailureBanner, useAttempt } from '@/components/ui';
 import { assignmentOf } from '@/domain/access';
 import type { Audit } from '@/domain/schemas/audit';
 import { startWindowOf } from '@/domain/status';
@@ -20,7 +20,7 @@ function Respond({ audit }: { audit: Audit }) {
   const accept = attempt(() => work.respondToAssignment(audit.id, { response: 'accepted' }));
   return (
     <>
-      {failure !== undefined && <Banner tone="danger" message={failure} />}
+      <FailureBanner message={failure} />
       {hasRejected ? (
         <Button variant="secondary" label="Accept after all" onPress={accept} />
       ) : (
@@ -51,7 +51,7 @@ function Start({ audit }: { audit: Audit }) {
   return (
     <>
       {obstacle !== undefined && <Banner icon="calendar-outline" message={obstacle} />}
-      {failure !== undefined && <Banner tone="danger" message={failure} />}
+      <FailureBanner message={failure} />
       <Button label="Start" icon="play-outline" disabled={obstacle !== undefined} onPress={start} />
     </>
   );

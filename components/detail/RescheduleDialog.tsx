@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FormDate, FormDialog, FormText, useSchemaForm } from '@/components/ui';
+import { FormDates, FormDialog, FormText, useSchemaForm } from '@/components/ui';
 import { rescheduleInput } from '@/domain/schemas/audit';
 import { useRequestReschedule } from '@/hooks/detail/mutations';
 import { useWork } from '@/hooks/useWork';
@@ -14,12 +14,6 @@ export function RescheduleDialog({ audit, onClose }: AuditDialogProps) {
     proposedEnd: audit.endDate,
     reason: '',
   });
-  const { control } = form;
-
-  function keepEndAfterStart() {
-    const { proposedStart, proposedEnd } = form.getValues();
-    if (proposedEnd < proposedStart) form.setValue('proposedEnd', proposedStart, { shouldValidate: true });
-  }
 
   return (
     <FormDialog
@@ -29,9 +23,12 @@ export function RescheduleDialog({ audit, onClose }: AuditDialogProps) {
       onSubmit={(proposal) => request({ ...proposal, id, auditId: audit.id })}
       onClose={onClose}
     >
-      <FormDate control={control} name="proposedStart" label="Proposed start" onChanged={keepEndAfterStart} />
-      <FormDate control={control} name="proposedEnd" label="Proposed end" />
-      <FormText control={control} name="reason" label="Reason" multiline />
+      <FormDates
+        form={form}
+        start={{ name: 'proposedStart', label: 'Proposed start' }}
+        end={{ name: 'proposedEnd', label: 'Proposed end' }}
+      />
+      <FormText control={form.control} name="reason" label="Reason" multiline />
     </FormDialog>
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Banner, Button, Card, Text, useAttempt } from '@/components/ui';
+import { Banner, Button, Card, FailureBanner, Text, useAttempt } from '@/components/ui';
 import { manages } from '@/domain/access';
 import type { Audit, RescheduleRequest } from '@/domain/schemas/audit';
 import { isPast } from '@/domain/status';
@@ -16,7 +16,7 @@ function Decision({ request: { auditId, id } }: { request: RescheduleRequest }) 
   return (
     <>
       {isOffline && <Banner tone="warning" message="Deciding needs a connection." />}
-      {failure !== undefined && <Banner tone="danger" message={failure} />}
+      <FailureBanner message={failure} />
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"

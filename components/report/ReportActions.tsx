@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Banner, Button, Text, useAttempt } from '@/components/ui';
+import { Button, FailureBanner, Text, useAttempt } from '@/components/ui';
 import { useSharePdf } from '@/hooks/report/useSharePdf';
 import { usePersonName } from '@/hooks/useNames';
 import { useIsOffline, usePendingCount } from '@/hooks/useSync';
@@ -24,7 +24,7 @@ export function ReportActions({ view }: { view: HeldAudit }) {
 
   return (
     <>
-      {failure !== undefined && <Banner tone="danger" message={failure} />}
+      <FailureBanner message={failure} />
       {(isOffline || hasUnsentWork) && (
         <Text variant="small" color="muted">
           {isOffline

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useController, useWatch } from 'react-hook-form';
-import { Banner, Card, FormDate, FormScreen, FormSelect, useSchemaForm } from '@/components/ui';
+import { Banner, Card, FormDates, FormScreen, FormSelect, useSchemaForm } from '@/components/ui';
 import { scheduleInput } from '@/domain/schemas/audit';
 import { useSaveSchedule, type ScheduleDraft } from '@/hooks/schedule/useSchedule';
 import { useToday } from '@/hooks/useSession';
@@ -22,11 +22,6 @@ export function ScheduleForm({ units, checklists, users, audit }: ScheduleDraft)
   const templateId = useWatch({ control, name: 'templateId' });
   const { field: team, fieldState } = useController({ control, name: 'assignments' });
   const hasStarted = Boolean(audit?.startedAt);
-
-  function keepEndAfter() {
-    const { startDate, endDate } = form.getValues();
-    if (endDate < startDate) form.setValue('endDate', startDate, { shouldValidate: true });
-  }
 
   return (
     <FormScreen
@@ -57,8 +52,11 @@ export function ScheduleForm({ units, checklists, users, audit }: ScheduleDraft)
           options={checklists.map(({ id, name }) => ({ value: id, label: name }))}
           onChanged={() => team.onChange(withoutSections(team.value as Team))}
         />
-        <FormDate control={control} name="startDate" label="Start date" onChanged={keepEndAfter} />
-        <FormDate control={control} name="endDate" label="End date" />
+        <FormDates
+          form={form}
+          start={{ name: 'startDate', label: 'Start date' }}
+          end={{ name: 'endDate', label: 'End date' }}
+        />
       </Card>
       <TeamFields
         team={team.value as Team}

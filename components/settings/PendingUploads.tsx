@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { CardList } from '@/components/shell/CardList';
 import {
-  Banner,
   Button,
   Card,
   Chip,
   ConfirmDialog,
   EmptyState,
+  FailureBanner,
   Screen,
   Text,
   useAttempt,
@@ -84,7 +84,7 @@ export function PendingUploads() {
         )
       }
     >
-      {failure !== undefined && <Banner flush tone="danger" message={failure} />}
+      <FailureBanner flush message={failure} />
       <CardList
         items={items}
         keyOf={({ key }) => key}

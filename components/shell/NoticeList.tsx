@@ -1,5 +1,14 @@
 import { router } from 'expo-router';
-import { Banner, Button, Card, EmptyState, QueryState, Screen, Text, useAttempt } from '@/components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  FailureBanner,
+  QueryState,
+  Screen,
+  Text,
+  useAttempt,
+} from '@/components/ui';
 import type { Notice } from '@/domain/schemas/pull';
 import { useNotices } from '@/hooks/useLists';
 import { useWork } from '@/hooks/useWork';
@@ -29,7 +38,7 @@ export function NoticeList() {
         )
       }
     >
-      {failure !== undefined && <Banner flush tone="danger" message={failure} />}
+      <FailureBanner flush message={failure} />
       <QueryState query={notices}>
         {(data) => (
           <CardList

@@ -1,4 +1,4 @@
-import { Banner, Button, Card, FormText, submitterOf, Text, useSchemaForm } from '@/components/ui';
+import { Button, Card, FailureBanner, FormText, submitterOf, Text, useSchemaForm } from '@/components/ui';
 import { credentials } from '@/domain/schemas/auth';
 import { useSessionActions } from '@/hooks/useSession';
 import type { Door } from '@/services/session';
@@ -34,7 +34,7 @@ export function CredentialsStep({ door, onLeave }: { door: Door; onLeave: () => 
         enterKeyHint="go"
         onSubmitEditing={() => isSubmitting || submit()}
       />
-      {errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
+      <FailureBanner message={errors.root?.message} />
       <Button label="Sign in" busy={isSubmitting} onPress={submit} />
       <Button variant="quiet" label="Use another organisation" onPress={onLeave} />
     </Card>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import { Banner, Button, Card, FormText, submitterOf, useSchemaForm } from '@/components/ui';
+import { Button, Card, FailureBanner, FormText, submitterOf, useSchemaForm } from '@/components/ui';
 import { Problem } from '@/domain/problems';
 import { organisationLookup } from '@/domain/schemas/auth';
 import { defaultServerAddress, useSessionActions } from '@/hooks/useSession';
@@ -47,7 +47,7 @@ export function OrganisationStep({ last, onFound }: { last: Profile | null; onFo
           autoCorrect={false}
         />
       )}
-      {errors.root?.message && <Banner tone="danger" message={errors.root.message} />}
+      <FailureBanner message={errors.root?.message} />
       <Button label="Continue" busy={isSubmitting} onPress={submit} />
       {canChooseServer && !isChoosingServer && (
         <Button

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Banner, Button, Screen, useAttempt } from '@/components/ui';
+import { Banner, Button, FailureBanner, Screen, useAttempt } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useSync';
 
 interface Props {
@@ -15,7 +15,7 @@ export function SubmitPage({ label, onSubmit, children }: Props) {
   const { failure, attempt } = useAttempt();
   const footer = (
     <>
-      {failure !== undefined && <Banner tone="danger" message={failure} />}
+      <FailureBanner message={failure} />
       <Button label={label} icon="lock-closed-outline" onPress={attempt(onSubmit)} />
       {/* Where the button that led here was, so that a double tap seals nothing. */}
       <Button label="Not yet" variant="quiet" onPress={router.back} />

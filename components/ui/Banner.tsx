@@ -44,3 +44,8 @@ export function Banner({ message, tone = 'info', icon = icons[tone], action, flu
     </View>
   );
 }
+
+/** Draws nothing until there is a message. */
+export function FailureBanner({ message, flush }: Partial<Pick<Props, 'message' | 'flush'>>) {
+  return message ? <Banner tone="danger" message={message} flush={flush} /> : null;
+}

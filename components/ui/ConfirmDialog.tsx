@@ -1,4 +1,4 @@
-import { Banner } from './Banner';
+import { FailureBanner } from './Banner';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
@@ -42,7 +42,7 @@ export function ConfirmDialog({
       }
     >
       <Text color="muted">{message}</Text>
-      {failure !== undefined && <Banner tone="danger" message={failure} />}
+      <FailureBanner message={failure} />
     </Dialog>
   );
 }

@@ -1,4 +1,4 @@
-export { Banner } from './Banner';
+export { Banner, FailureBanner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
@@ -10,6 +10,7 @@ export { Fab } from './Fab';
 export { FieldError } from './Field';
 export { fonts } from './fonts';
 export { FormDate, FormNumber, FormSelect, FormText, FormToggle } from './form/fields';
+export { FormDates } from './form/FormDates';
 export { FormDialog } from './form/FormDialog';
 export { FormFailure } from './form/FormFailure';
 export { FormScreen } from './form/FormScreen';
