@@ -13,12 +13,17 @@ async function keepRelease(folder: string): Promise<void> {
   const server = await spawnServer({ data: path.join(folder, 'server') });
   const world = await createWorld(server);
   const audit = await world.started({
-    template: [[{}], [{ evidenceRequired: true }, { riskGrade: 'critical' }, { type: 'rating' }]],
+    template: [
+      [{}, { type: 'number' }, { type: 'text' }],
+      [{ evidenceRequired: true }, { riskGrade: 'critical' }, { type: 'rating' }],
+    ],
   });
-  const [synced, photographed, critical, rated] = audit.questions;
+  const [synced, counted, described, photographed, critical, rated] = audit.questions;
   fs.mkdirSync(path.join(folder, 'phone'));
   const phone = await deviceFor(world, 'auditor-a', { folder: path.join(folder, 'phone') });
   await phone.answer(audit, synced, 'yes');
+  await phone.answer(audit, counted, '-3.5');
+  await phone.answer(audit, described, 'Tür offen', { remark: 'Two\nlines' });
   await phone.attach(audit, synced, FILES.uploaded);
   await phone.work.submitSection(audit.id, synced.sectionId);
   await phone.syncAll();

@@ -34,6 +34,15 @@ async function openCopyOf(release: string, now: () => number) {
   return { phone, lead: await signIn(url, facts.code, 'lead', facts.password), audit: { id: facts.auditId } };
 }
 
+const ANSWERS = [
+  { value: 'yes', remark: null },
+  { value: '-3.5', remark: null },
+  { value: 'Tür offen', remark: 'Two\nlines' },
+  { value: 'yes', remark: 'Swept today' },
+  { value: 'no', remark: null },
+  { value: '4', remark: null },
+].map((answer) => ({ ...answer, site: 'on' }));
+
 describe.each(fs.readdirSync(RELEASES))('the work left pending in version %s', (release) => {
   test.each([
     ['today', 0],
@@ -41,7 +50,7 @@ describe.each(fs.readdirSync(RELEASES))('the work left pending in version %s', (
   ])('opens and arrives whole %s', async (_when, aheadMs) => {
     const { phone, lead, audit } = await openCopyOf(release, () => Date.now() + aheadMs);
     expect(await phone.queue()).toMatchObject({ total: 8, failed: 0 });
-    expect(Object.values((await phone.view(audit)).answers)).toHaveLength(4);
+    expect(Object.values((await phone.view(audit)).answers)).toMatchObject(ANSWERS);
 
     await phone.syncAll();
 
@@ -52,12 +61,7 @@ describe.each(fs.readdirSync(RELEASES))('the work left pending in version %s', (
       score: 50,
       grade: 'C',
       criticalFailures: 1,
-      answers: [
-        { value: 'yes' },
-        { value: 'yes', remark: 'Swept today', site: 'on' },
-        { value: 'no' },
-        { value: '4' },
-      ],
+      answers: ANSWERS,
       issues: [{ title: 'Exit blocked' }],
     });
     const files: string[] = [];
