@@ -24,7 +24,8 @@ interface Counted extends Codes {
 /** A bare cell is the same in every row, so a table of one row is that row. */
 export type Column = Cell | Listed | Counted;
 
-const RADIX = 32;
+const DIGITS = '0123456789abcdefghijklmnopqrstuv';
+const RADIX = DIGITS.length;
 // Whole numbers, and coordinates.
 const SCALES = [1, 1e6];
 // Leaves room for differences of differences to stay exact.
@@ -33,19 +34,15 @@ const LARGEST_COUNT = 2 ** 50;
 const varies = (column: Column | undefined): column is Listed | Counted =>
   typeof column === 'object' && column !== null && !Array.isArray(column);
 
-function rangeOf(numbers: readonly (number | null)[]): { least: number; size: number } {
-  let [least, most] = [Infinity, -Infinity];
-  for (const number of numbers) {
-    if (number === null) continue;
-    least = Math.min(least, number);
-    most = Math.max(most, number);
-  }
-  return { least, size: most - least + 1 };
-}
-
 function writeCodes(codes: readonly number[], highest: number): Codes {
   const width = highest.toString(RADIX).length;
-  return { width, codes: codes.map((code) => code.toString(RADIX).padStart(width, '0')).join('') };
+  const firstPlace = RADIX ** (width - 1);
+  let text = '';
+  for (const code of codes) {
+    for (let place = firstPlace; place >= 1; place /= RADIX)
+      text += DIGITS.charAt((code / place) & (RADIX - 1));
+  }
+  return { width, codes: text };
 }
 
 const readCodes = ({ width, codes }: Codes): number[] =>
@@ -59,34 +56,47 @@ function listed(cells: readonly Cell[]): Listed {
   return { cells: [...places.keys()], ...writeCodes(codes, places.size - 1) };
 }
 
-function counted(numbers: readonly (number | null)[], scale: number): Counted {
-  const counts = numbers.map((number) => (number === null ? null : Math.round(number * scale)));
-  const from = counts.find((count) => count !== null) ?? 0;
-  let before = from;
-  const steps = counts.map((count) => {
-    if (count === null) return null;
-    const step = count - before;
-    before = count;
-    return step;
-  });
-  const closer = rangeOf(steps).size < rangeOf(counts).size ? steps : counts;
-  const { least, size } = rangeOf(closer);
-  const base = least - 1;
-  const codes = closer.map((number) => (number === null ? 0 : number - base));
-  return { scale, from: closer === steps ? from : undefined, base, ...writeCodes(codes, size) };
+/** Each cell in parts of `scale`, with NaN for null, unless one would not come back exactly. */
+function countsOf(cells: readonly Cell[], scale: number): readonly number[] | undefined {
+  const counts: number[] = [];
+  for (const cell of cells) {
+    const count = typeof cell === 'number' ? Math.round(cell * scale) : NaN;
+    if (cell !== null && (count / scale !== cell || Math.abs(count) >= LARGEST_COUNT)) return undefined;
+    counts.push(count);
+  }
+  return counts;
 }
 
-const isCountable = (cell: Cell, scale: number): cell is number | null =>
-  cell === null ||
-  (typeof cell === 'number' &&
-    Math.abs(cell * scale) < LARGEST_COUNT &&
-    Math.round(cell * scale) / scale === cell);
+function rangeOf(numbers: readonly number[]) {
+  let least = Infinity;
+  let most = -Infinity;
+  for (const number of numbers) {
+    if (number < least) least = number;
+    if (number > most) most = number;
+  }
+  return { numbers, base: least - 1, size: most - least + 1 };
+}
+
+function counted(counts: readonly number[], scale: number): Counted {
+  const from = counts.find((count) => !Number.isNaN(count)) ?? 0;
+  let before = from;
+  const steps: number[] = [];
+  for (const count of counts) {
+    steps.push(count - before);
+    if (!Number.isNaN(count)) before = count;
+  }
+  const [whole, stepped] = [rangeOf(counts), rangeOf(steps)];
+  const { numbers, base, size } = stepped.size < whole.size ? stepped : whole;
+  const codes = numbers.map((number) => number - base || 0);
+  return { scale, from: numbers === steps ? from : undefined, base, ...writeCodes(codes, size) };
+}
 
 function columnOf(cells: readonly Cell[]): Column {
   const [first = null] = cells;
   if (cells.every((cell) => cell === first)) return first;
   for (const scale of SCALES) {
-    if (cells.every((cell) => isCountable(cell, scale))) return counted(cells, scale);
+    const counts = countsOf(cells, scale);
+    if (counts) return counted(counts, scale);
   }
   return listed(cells);
 }

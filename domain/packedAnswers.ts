@@ -55,8 +55,13 @@ export function packAnswer(answer: Answer, position: number): string {
 
 export const linesOf = (packed: string): string[] => packed.split('\n').filter(Boolean);
 
-const rowsOf = (lines: readonly string[]) =>
-  (JSON.parse(`[${lines.join()}]`) as Column[][]).flatMap(toRows) as Row[];
+function rowsOf(lines: readonly string[]): Row[] {
+  const rows = [];
+  for (const table of JSON.parse(`[${lines.join()}]`) as Column[][]) {
+    for (const row of toRows(table)) rows.push(row);
+  }
+  return rows as Row[];
+}
 
 function questionIdAt(questions: readonly Question[], position: number): string {
   const question = questions[position];
@@ -102,9 +107,9 @@ export function unpackValues(lines: readonly string[], questions: readonly Quest
 /** The last answer to each question, as one line. */
 export function condense(lines: readonly string[]): string {
   if (lines.length <= 1) return lines.join();
-  const latest = new Map<number, Row>();
-  for (const row of rowsOf(lines)) latest.set(row[0], row);
-  return JSON.stringify(toColumns([...latest.values()].sort((a, b) => a[0] - b[0])));
+  const byPosition: Row[] = [];
+  for (const row of rowsOf(lines)) byPosition[row[0]] = row;
+  return JSON.stringify(toColumns(Object.values(byPosition)));
 }
 
 /** Changes are added as lines of their own, so that an open audit has only those to parse. */
