@@ -32,6 +32,12 @@ function fingerprint(sources) {
   return hash.digest('hex');
 }
 
+// npm passes --global on to the install in its clone of a git URL, which then gets no build tools.
+if (process.env.npm_config_global === 'true' && !existsSync(path.join(root, 'node_modules'))) {
+  console.error('npm cannot build during a global install. Run `npm pack GIT_URL`, and install that file.');
+  process.exit(1);
+}
+
 mkdirSync(path.join(root, '.cache'), { recursive: true });
 for (const [part, sources] of Object.entries(parts)) {
   const script = `scripts/build-${part}.mjs`;
