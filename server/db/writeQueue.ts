@@ -25,7 +25,10 @@ async function gather(writes: readonly Write[]): Promise<void> {
 async function runApart(db: Db, { run, fail }: Write): Promise<() => void> {
   await sql`savepoint one_write`.execute(db);
   try {
-    return await run(db);
+    const acknowledge = await run(db);
+    // This fails if PostgreSQL has aborted the transaction, whose commit would silently roll back.
+    await sql`release savepoint one_write`.execute(db);
+    return acknowledge;
   } catch (error) {
     // After a full disk SQLite has already rolled back the whole transaction.
     await sql`rollback to savepoint one_write`.execute(db).catch(() => Promise.reject(error));

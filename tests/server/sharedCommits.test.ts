@@ -53,6 +53,12 @@ onEachEngine('writes that share a commit', (contract) => {
     expect(await names()).toEqual(['a', 'c', 'e']);
   });
 
+  test('one that ignores a failed statement cannot lose the others', async () => {
+    const { make } = await organisation();
+    const [first] = await statusesOf([make(note('a')), make((change) => note('a')(change).catch(() => {}))]);
+    expect([first, await names()]).toEqual(['fulfilled', ['a']]);
+  });
+
   test('each has its own revision, in the order of arrival, however many arrive', async () => {
     const { make } = await organisation();
     const revisions = await Promise.all(
