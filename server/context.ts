@@ -42,7 +42,7 @@ export async function openContext({
     notifier: pullNotifier,
     ...settings,
     db,
-    // A version that one write saved and the next one cached is gone, and its number will be used again.
+    // A failed commit can undo a version that was cached within it, whose number will be used again.
     writes: new WriteQueue(db, () => templates.clear()),
     mediaFolder: resolve(mediaFolder),
     templates,

@@ -120,7 +120,7 @@ export async function advanceAudit(change: Change, audit: Audit, columns: Column
 export async function settleAudit(change: Change, id: string, columns: Columns = {}): Promise<Audit> {
   await touchAudit(change, id, columns);
   const [{ audit }] = (await loadAudits(change.db, [id])) as [StoredAudit];
-  return advanceAudit(change, audit);
+  return statusOf(audit) === audit.status ? audit : advanceAudit(change, audit);
 }
 
 /** The columns that move an audit. Its old dates are kept: a start made offline is judged against them too. */
