@@ -73,6 +73,16 @@ test('the values that are scored are those of the answers', () => {
   );
 });
 
+test('a merge can be repeated', () => {
+  holds(
+    fc.property(answers, answers, (held, changed) => {
+      const change = condense(linesFor(changed));
+      const twice = mergePacked(mergePacked(condense(linesFor(held)), change), change);
+      expect(standingIn(twice, questions)).toEqual(lastOfEach([...held, ...changed]));
+    }),
+  );
+});
+
 test('any number of merges replace the changed answers, keep the rest, and stay short', () => {
   holds(
     fc.property(fc.array(answers, { minLength: 150, maxLength: 250 }), (changes) => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { mergePacked } from '@/domain/packedAnswers';
+import { linesOf, mergePacked, unpackAnswers } from '@/domain/packedAnswers';
 import { CURSOR_HEADER, pullPage } from '@/domain/schemas/pull';
 import { onEachEngine } from '../support/serverInProcess';
 import { recordOf } from '../support/worldMember';
@@ -61,7 +61,7 @@ onEachEngine('the pull', (contract) => {
       [cursor, held] = [pulled.cursor, mergePacked(held, answers)];
       expect([mode, pulled.templates]).toEqual(['delta', []]);
       return [
-        standingIn(answers, audit.questions).map(({ questionId }) => questionId),
+        unpackAnswers(linesOf(answers), audit.questions).map(({ questionId }) => questionId),
         evidence?.map((item) => item.uploadState),
       ];
     }
@@ -99,7 +99,9 @@ onEachEngine('the pull', (contract) => {
       templates: [audit.template],
       issues: [issue],
     });
-    expect(standingIn(handed.audits[0].work.answers, audit.questions)).toMatchObject([{ value: 'yes' }]);
+    expect(unpackAnswers(linesOf(handed.audits[0].work.answers), audit.questions)).toMatchObject([
+      { value: 'yes' },
+    ]);
 
     await lead.post(`/audits/${audit.id}/reassign`, { fromUserId: b.id, toUserId: a.id });
     expect(await a.pull(ofA.cursor)).toMatchObject({
